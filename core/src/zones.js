@@ -1,0 +1,24 @@
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { DAY, toIso } from "./time.js";
+
+export const isTimeZone = (timeZone) => {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+};
+
+/** The calendar day, as YYYY-MM-DD, on which `time` falls in the zone. */
+export const dayIn = (time, timeZone) => formatInTimeZone(time, timeZone, "yyyy-MM-dd");
+
+export const addDaysTo = (day, count) => toIso(Date.parse(day) + count * DAY).slice(0, 10);
+
+/** The instant at which the zone's clocks show `clockTime` (HH:mm) on `day`. */
+export const instantIn = (day, clockTime, timeZone) =>
+  fromZonedTime(`${day}T${clockTime}:00`, timeZone).toISOString();
+
+export const tomorrowMorning = (now, timeZone) =>
+  instantIn(addDaysTo(dayIn(now, timeZone), 1), "09:00", timeZone);
