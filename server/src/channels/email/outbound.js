@@ -1,0 +1,5 @@
+import { DeliveryError } from "../DeliveryError.js";
+
+export const send = async () => {
+  throw new DeliveryError("This business has no mailbox connected.", { code: "not_connected" });
+};

@@ -1,0 +1,26 @@
+import { startServer } from "../server.js";
+import { serveOperations } from "./control.js";
+import { loadCommands } from "./program.js";
+
+/** Serves until SIGINT or SIGTERM, then drains. `onStop` closes whatever else the caller runs. */
+export const serveInForeground = async (app, { onStop } = {}) => {
+  const server = await startServer(app).catch(async (error) => {
+    await app.close();
+    if (error.code !== "EADDRINUSE") throw error;
+    throw new Error(`PORT: ${app.config.port} is in use. Stop what uses it, or set another.`);
+  });
+  const operations = Object.assign({}, ...(await loadCommands()).map((file) => file.operations));
+  const stopOperations = app.embedded ? await serveOperations(app, operations) : null;
+
+  const stop = async () => {
+    await stopOperations?.();
+    await server.stop();
+    await onStop?.();
+    await app.close();
+    process.exit(0);
+  };
+  let stopping;
+  // Keeping the listener also keeps the lock library from ending the process early.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
+  return server;
+};

@@ -1,0 +1,18 @@
+import { InvalidArgumentError, Option } from "commander";
+import { id } from "#core/schemas/common";
+
+/** A commander value parser from a zod schema. */
+export const checkedBy = (schema) => (text) => {
+  const { data, error } = schema.safeParse(text);
+  if (error) throw new InvalidArgumentError(error.issues[0].message);
+  return data;
+};
+
+export const businessOption = () =>
+  new Option("--business <id>", "the business's id, from `business list`")
+    .argParser(checkedBy(id))
+    .makeOptionMandatory();
+
+/** The options that were given, under new names. */
+export const given = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));

@@ -1,0 +1,52 @@
+import path from "node:path";
+import * as z from "zod";
+
+const url = (protocol, error) => z.url({ protocol, error });
+const webUrl = url(/^https?$/, "must start with http:// or https://").transform((text) =>
+  text.replace(/\/+$/, ""),
+);
+const onOrOff = z.stringbool({ error: "must be on or off" });
+
+const settings = z.object({
+  PORT: z
+    .string()
+    .refine((text) => /^\d+$/.test(text) && text <= 65535, "must be a number from 0 to 65535")
+    .transform(Number)
+    .default(4000),
+  HOST: z.union([z.ipv6(), z.hostname()], "must be an address or host name").default("127.0.0.1"),
+  PUBLIC_URL: webUrl.optional(),
+  DATA_DIR: z.string().default("data"),
+  DATABASE_URL: url(/^postgres(ql)?$/, "must start with postgres://").optional(),
+  WHATSAPP_API_URL: webUrl.default("https://graph.facebook.com/v26.0"),
+  SMTP_URL: url(/^smtps?$/, "must start with smtp:// or smtps://").optional(),
+  MAIL_FROM: z.string().optional(),
+  SENTRY_DSN: webUrl.optional(),
+  WEB_PUSH: onOrOff.default(true),
+  TRUST_PROXY: z.string().default("loopback"),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+export const originOf = (host, port) => {
+  const reachable = ["0.0.0.0", "::"].includes(host) ? "127.0.0.1" : host;
+  return `http://${reachable.includes(":") ? `[${reachable}]` : reachable}:${port}`;
+};
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, next) => next.toUpperCase());
+
+/** The settings under camel-case names: `DATA_DIR` is `dataDir`. */
+export const readConfig = (environment) => {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) {
+    const problems = error.issues.map(({ path: [name], message }) => `${name}: ${message}`);
+    throw new Error(problems.join("\n"));
+  }
+  const config = Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [camelCase(name), value]),
+  );
+  return {
+    ...config,
+    dataDir: path.resolve(config.dataDir),
+    publicUrl: config.publicUrl ?? originOf(config.host, config.port),
+  };
+};

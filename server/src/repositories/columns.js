@@ -1,0 +1,19 @@
+import { sql } from "kysely";
+
+const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** SQL for writing the given fields of many rows through one JSON parameter. */
+export const columnSet = (table, fields) => {
+  const columns = fields.map(snakeCase);
+  const toRecord = (row) =>
+    Object.fromEntries(fields.map((field, at) => [columns[at], row[field]]));
+  return {
+    list: sql.raw(columns.join(", ")),
+    assignFrom: (alias) => sql.raw(columns.map((name) => `${name} = ${alias}.${name}`).join(", ")),
+    records: (rows) =>
+      sql`jsonb_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(rows.map(toRecord))})`,
+  };
+};
+
+/** Escapes LIKE's wildcards, so that what a person typed stays text. */
+export const containing = (text) => `%${text.replace(/[\\%_]/g, "\\$&")}%`;

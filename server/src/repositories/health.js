@@ -1,0 +1,3 @@
+import { sql } from "kysely";
+
+export const ping = (db) => sql`select 1`.execute(db);

@@ -1,0 +1,23 @@
+import { refreshBody, signInBody } from "#core/schemas/auth";
+import { refresh, signIn, signOut } from "../../services/sessions.js";
+
+export default (http, app) => {
+  http.post("/auth/sign-in", { schema: { summary: "Sign in", body: signInBody } }, ({ body, ip }) =>
+    signIn(app, body, ip),
+  );
+
+  http.post(
+    "/auth/refresh",
+    { schema: { summary: "Swap a refresh token for new tokens", body: refreshBody } },
+    ({ body }) => refresh(app, body.refreshToken),
+  );
+
+  http.post(
+    "/auth/sign-out",
+    { schema: { summary: "End a sign-in, its sockets and its notifications", body: refreshBody } },
+    async ({ body }) => {
+      await signOut(app, body.refreshToken);
+      return {};
+    },
+  );
+};

@@ -1,0 +1,22 @@
+import { badInput, Refusal } from "#core/refusal";
+import { storeFile } from "../services/files.js";
+
+const NEEDS_ONE_FILE = "Send one file as multipart/form-data.";
+
+/** Streams the request's one file to storage, and gives it as an attachment. */
+export const receiveFile = async (app, request, owner) => {
+  const part = request.isMultipart() && (await request.file().catch(() => null));
+  if (!part) throw badInput(NEEDS_ONE_FILE);
+  try {
+    return await storeFile(app, {
+      ...owner,
+      source: part.file,
+      name: part.filename,
+      mime: part.mimetype,
+    });
+  } catch (error) {
+    // The rest must be read, or the sender would see a reset instead of the reason.
+    request.raw.unpipe().resume();
+    throw error instanceof Refusal || error.syscall ? error : badInput("The upload was cut short.");
+  }
+};

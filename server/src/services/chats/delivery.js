@@ -1,0 +1,79 @@
+import { OUTCOME_UNKNOWN } from "#core/messages";
+import { allowsFreeText } from "#core/replyWindow";
+import { MINUTE, SECOND, toIso } from "#core/time";
+import { DeliveryError } from "../../channels/DeliveryError.js";
+import { channelNamed } from "../../channels/index.js";
+import { findConversation } from "../../repositories/conversations.js";
+import { findMessage } from "../../repositories/messages.js";
+import { extendLease, leaseNextReply } from "../../repositories/sendQueue.js";
+import { markChannel } from "../connections.js";
+import { applyReport } from "./statuses.js";
+import { changeChats } from "./work.js";
+
+const LEASE_MS = 15 * SECOND;
+// With this back-off, about an hour and a half of trying.
+const MOST_ATTEMPTS = 50;
+const backOffMs = (attempts) => Math.min(SECOND * 2 ** (attempts - 1), 2 * MINUTE);
+
+const unknownOutcome = () =>
+  new DeliveryError("We could not confirm that this was sent. Retry only if it has not arrived.", {
+    code: OUTCOME_UNKNOWN,
+  });
+
+const handToChannel = async (app, message) => {
+  const conversation = await findConversation(app.db, message.businessId, message.conversationId);
+  if (!message.templateId && !allowsFreeText(conversation, app.clock.now())) {
+    throw new DeliveryError("The reply window closed.", { code: "window_closed" });
+  }
+  return channelNamed(conversation.channel).send(app, { message, conversation });
+};
+
+/** `{ externalId }` or `{ failure }`. The lease is kept alive for as long as the channel takes. */
+const attempt = async (app, message) => {
+  // The platform has no idempotency key, so a send cut off by a crash is flagged, not repeated.
+  if (message.abandoned) return { failure: unknownOutcome() };
+  const renew = () =>
+    extendLease(app.db, message.id, toIso(app.clock.now() + LEASE_MS)).catch((err) =>
+      app.log.warn({ err }, "could not extend a send's lease"),
+    );
+  const heartbeat = setInterval(renew, LEASE_MS / 3);
+  try {
+    return await handToChannel(app, message);
+  } catch (err) {
+    if (err instanceof DeliveryError) return { failure: err };
+    app.log.error({ err }, "a channel failed unexpectedly");
+    return { failure: unknownOutcome() };
+  } finally {
+    clearInterval(heartbeat);
+  }
+};
+
+const recordOutcome = (app, { id, businessId, conversationId }, { externalId, failure }) =>
+  changeChats(app, async (work) => {
+    const chat = await work.lock(businessId, conversationId);
+    const message = await findMessage(work.tx, conversationId, id);
+    if (!failure) return applyReport(work.tx, chat, message, { status: "sent", externalId });
+    // A status that arrived in the meantime knows better.
+    if (message.status !== "queued") return;
+    const { inFlight: _, attempts: earlier = 0, ...delivery } = message.delivery;
+    const attempts = earlier + 1;
+    if (failure.retryable && attempts < MOST_ATTEMPTS) {
+      const sendAfter = toIso(work.now + (failure.retryAfterMs ?? backOffMs(attempts)));
+      return chat.amend(message, { sendAfter, delivery: { ...delivery, attempts } });
+    }
+    const report = { status: "failed", error: failure.message, errorCode: failure.code };
+    await applyReport(work.tx, chat, message, report);
+  });
+
+/** Sends the conversation's oldest queued reply. False if there was none that is due. */
+export const deliverNextReply = async (app, conversationId) => {
+  const now = app.clock.now();
+  const lease = { now: toIso(now), until: toIso(now + LEASE_MS) };
+  const message = await leaseNextReply(app.db, conversationId, lease);
+  if (!message) return false;
+  const outcome = await attempt(app, message);
+  await recordOutcome(app, message, outcome);
+  const { brokenChannel, message: problem } = outcome.failure ?? {};
+  if (brokenChannel) await markChannel(app, message.businessId, brokenChannel, problem);
+  return true;
+};

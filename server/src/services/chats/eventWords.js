@@ -1,0 +1,15 @@
+/** The line that a thread shows for each type of event. */
+export const EVENT_WORDS = {
+  takenOver: ({ actor }) => `${actor} took over`,
+  assigned: ({ actor, target }) => `${actor} assigned this chat to ${target}`,
+  unassigned: ({ actor }) => `${actor} unassigned this chat`,
+  handedOver: ({ actor, target }) => `${actor} handed this chat to ${target}`,
+  snoozed: ({ actor }) => `${actor} snoozed this chat`,
+  closed: ({ actor }) => `${actor} closed this chat`,
+  reopened: ({ actor }) => `${actor} reopened this chat`,
+  undone: ({ actor }) => `${actor} undid that`,
+  woke: () => "The snooze ended",
+  replyLost: () => "Reopened because a reply was not delivered",
+  assigneeAway: () => "Unassigned because its owner is away",
+  memberLeft: ({ target }) => `Unassigned because ${target} left the team`,
+};

@@ -1,0 +1,81 @@
+import { asksToOptOut, isFromCustomer, isReply, placeInThread } from "#core/messages";
+import { earliest, toIso } from "#core/time";
+import { receive, reply } from "#core/transitions";
+import { updateContact } from "../../repositories/contacts.js";
+import { claimFiles } from "../../repositories/files.js";
+import { findMessagesByIds } from "../../repositories/messages.js";
+import { resolveSenders } from "./senders.js";
+import { sharingCommits } from "./sharingCommits.js";
+
+const withoutRepeats = async (tx, businessId, arrivals) => {
+  const externalIds = arrivals.map(({ message }) => message.externalId);
+  const stored = await findMessagesByIds(tx, businessId, { externalIds }, ["id", "externalId"]);
+  const seen = new Set(stored.map(({ externalId }) => externalId));
+  return arrivals.filter(
+    ({ message }) => !seen.has(message.externalId) && seen.add(message.externalId),
+  );
+};
+
+const applyOptOuts = async (tx, arrivals, contacts) => {
+  for (const [index, { message }] of arrivals.entries()) {
+    if (isFromCustomer(message) && asksToOptOut(message.body ?? "")) {
+      await updateContact(tx, contacts[index], { optedOut: true });
+    }
+  }
+};
+
+const addToChat = (chat, arrival, now) => {
+  const sentAt = earliest(arrival.sentAt, toIso(now));
+  const placedAt = placeInThread(sentAt, now);
+  const message = chat.append({ status: "delivered", ...arrival.message, createdAt: placedAt });
+  if (isFromCustomer(message)) {
+    chat.apply(receive, { placedAt, sentAt });
+    chat.notice("message", { message });
+  } else if (isReply(message) && !(chat.conversation.lastInboundAt > sentAt)) {
+    chat.apply(reply, { actorId: null });
+  }
+  return message;
+};
+
+/** `ingest` inside a caller's own transaction. Gives `{ arrival, chat, message }` for each new one. */
+export const storeArrivals = async (work, businessId, given) => {
+  const { tx, now } = work;
+  const filled = given.map((item) => ({ ...item, message: { direction: "in", ...item.message } }));
+  const arrivals = await withoutRepeats(tx, businessId, filled);
+  if (arrivals.length === 0) return [];
+  const contacts = await resolveSenders(
+    work,
+    businessId,
+    arrivals.map(({ sender }) => sender),
+  );
+  await applyOptOuts(tx, arrivals, contacts);
+  const chats = await work.lockThreads(
+    businessId,
+    arrivals.map(({ channel, threadKey = "", subject }, index) => ({
+      contactId: contacts[index].id,
+      channel,
+      threadKey,
+      subject,
+    })),
+  );
+  const stored = arrivals.map((arrival, index) => ({
+    arrival,
+    chat: chats[index],
+    message: addToChat(chats[index], arrival, now),
+  }));
+  for (const { chat, message } of stored) {
+    const fileIds = message.attachments.flatMap(({ id }) => id ?? []);
+    if (fileIds.length > 0) await claimFiles(tx, chat.conversation, fileIds);
+  }
+  return stored;
+};
+
+/**
+ * `ingest(app, businessId, arrivals)` resolves once all are durable. Every channel produces:
+ *
+ *     { channel, sender, threadKey?, subject?, sentAt?, message: { externalId, body, … } }
+ *
+ * `sender` is described in senders.js. A contact has one chat for each `threadKey` on a channel.
+ * `message` holds message fields; an `externalId` that is already stored is skipped.
+ */
+export const ingest = sharingCommits(storeArrivals);
