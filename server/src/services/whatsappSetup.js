@@ -16,7 +16,9 @@ const confirm = async (api) => {
     return null;
   } catch (error) {
     if (!(error instanceof DeliveryError)) throw error;
-    return error.brokenChannel ? error.message : `The check failed with the code ${error.code}.`;
+    // The other failures are worded for a message that did not go out.
+    const fitsHere = error.brokenChannel || error.retryable;
+    return fitsHere ? error.message : `The check failed with the code ${error.code}.`;
   }
 };
 

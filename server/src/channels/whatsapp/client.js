@@ -10,6 +10,7 @@ const NEVER_CONNECTED = [
   "ENETUNREACH",
   "EHOSTUNREACH",
   "UND_ERR_CONNECT_TIMEOUT",
+  "bad port",
 ];
 const TURNED_AWAY = [429, 503];
 
@@ -26,7 +27,7 @@ export const cloudApi = (apiUrl, { externalId: phoneNumberId, settings, secrets 
       redirect: "error",
       signal: AbortSignal.timeout(TIMEOUT_MS),
     }).catch(({ cause }) => {
-      throw NEVER_CONNECTED.includes(cause?.code) ? unreachable() : unconfirmed();
+      throw NEVER_CONNECTED.includes(cause?.code ?? cause?.message) ? unreachable() : unconfirmed();
     });
     const answer = await response.json().catch(() => null);
     if (response.ok && answer) return answer;
