@@ -17,7 +17,5 @@ export default async (http) => {
     reply.header("cache-control", immutable ? "public, max-age=31536000, immutable" : "no-cache");
   });
   // The app's own addresses, which a reload or a notification opens directly.
-  for (const address of ["/b/*", "/sign-in", "/forgot-password"]) {
-    http.get(address, { schema: { hide: true } }, (_, reply) => reply.sendFile("index.html"));
-  }
+  http.get("/b/*", { schema: { hide: true } }, (_, reply) => reply.sendFile("index.html"));
 };

@@ -1,0 +1,24 @@
+const path = require("node:path");
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
+const { withNativeWind } = require("nativewind/metro");
+
+const CORE = path.resolve(__dirname, "../core/src");
+
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const { resolveRequest } = config.resolver;
+
+const realName = (name) => {
+  if (name.startsWith("#core/")) return path.join(CORE, name.slice("#core/".length));
+  // Shimmer and the chart ask for this one; Expo's does the same job and is already linked.
+  return name === "react-native-linear-gradient" ? "expo-linear-gradient" : name;
+};
+
+config.watchFolders = [...config.watchFolders, CORE];
+config.resolver.resolveRequest = (context, name, platform) =>
+  (resolveRequest ?? context.resolveRequest)(context, realName(name), platform);
+
+module.exports = withNativeWind(config, {
+  input: "./global.css",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { FlatList, RefreshControl } from "react-native";
+import { useColors } from "../theme";
+import { QueryState } from "./QueryState";
+import { ListSkeleton } from "./Skeleton";
+
+/** A query's items with every state of a list: loading, failed, empty, paging and refreshing. */
+export const QueryList = ({ query, renderRow, empty, ...list }) => {
+  const [pulled, setPulled] = useState(false);
+  const { accentText } = useColors();
+  const refresh = () => {
+    setPulled(true);
+    query.refetch().finally(() => setPulled(false));
+  };
+  return (
+    <QueryState query={query}>
+      {(items) => (
+        <FlatList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => renderRow(item)}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
+          keyboardShouldPersistTaps="handled"
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          refreshControl={
+            <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={accentText} />
+          }
+          ListEmptyComponent={empty}
+          ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rows={1} /> : null}
+          {...list}
+        />
+      )}
+    </QueryState>
+  );
+};

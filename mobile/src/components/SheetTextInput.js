@@ -1,0 +1,2 @@
+// Tells its sheet about the keyboard.
+export { BottomSheetTextInput as SheetTextInput } from "@gorhom/bottom-sheet";

@@ -1,0 +1,21 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
+
+export const navigationRef = createNavigationContainerRef();
+
+let pendingPlace = null;
+
+/** The routes of a business's Inbox, with a chat on top of it if one is named. */
+export const routesTo = ({ businessId, conversationId }) => [
+  { name: "Tabs", params: { businessId }, state: { routes: [{ name: "Inbox" }] } },
+  ...(conversationId ? [{ name: "Conversation", params: { businessId, conversationId } }] : []),
+];
+
+/** Opens `{ businessId, conversationId? }` from anywhere. Before sign-in, it opens afterwards. */
+export const openPlace = (place) => {
+  pendingPlace = navigationRef.isReady() ? null : place;
+  if (pendingPlace) return;
+  const routes = routesTo(place);
+  navigationRef.resetRoot({ index: routes.length - 1, routes });
+};
+
+export const openPendingPlace = () => pendingPlace && openPlace(pendingPlace);

@@ -1,0 +1,16 @@
+export default {
+  title: "Team Inbox",
+  subtitle: "Sign in with the account that your business gave you.",
+  email: "Email",
+  password: "Password",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  signIn: "Sign in",
+  signOut: "Sign out",
+  server: "Server address",
+  changeServer: "Server: {{host}}",
+  serverInvalid: "Enter an address such as https://inbox.example.com.",
+  noBusiness: "No business linked to this account",
+  noBusinessHint: "Ask whoever runs your Team Inbox to add {{email}} to a business.",
+  checkAgain: "Check again",
+};

@@ -1,0 +1,5 @@
+export default {
+  waiting: "{{span}} waiting",
+  windowOpen: "Open · {{span}} left",
+  windowClosed: "Window closed",
+};

@@ -1,0 +1,29 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { DAY, HOUR, MINUTE } from "#core/time";
+import { t } from "./index";
+
+/** "12 m", "3 h" or "2 d", rounded down. */
+export const formatSpan = (ms) => {
+  if (ms >= 2 * DAY) return t("common.span.days", { amount: Math.floor(ms / DAY) });
+  if (ms >= HOUR) return t("common.span.hours", { amount: Math.floor(ms / HOUR) });
+  return t("common.span.minutes", { amount: Math.max(0, Math.floor(ms / MINUTE)) });
+};
+
+export const formatClock = (time) => format(time, "HH:mm");
+
+/** "Today", "Yesterday", "Monday" or "4 Jan 2027", in the phone's zone. */
+export const formatDay = (time, now) => {
+  const daysAgo = differenceInCalendarDays(now, time);
+  if (daysAgo === 0) return t("common.today");
+  if (daysAgo === 1) return t("common.yesterday");
+  return format(time, daysAgo > 0 && daysAgo < 7 ? "EEEE" : "d MMM yyyy");
+};
+
+/** The time if it was today, and otherwise the day. */
+export const formatRecent = (time, now) =>
+  differenceInCalendarDays(now, time) === 0 ? formatClock(time) : formatDay(time, now);
+
+export const formatCount = (count) => (count > 999 ? "999+" : String(count));
+
+export const firstName = (name) => name.trim().split(/\s+/)[0];

@@ -1,0 +1,23 @@
+import { createInstance } from "i18next";
+import auth from "./en/auth";
+import chat from "./en/chat";
+import common from "./en/common";
+import conversation from "./en/conversation";
+import inbox from "./en/inbox";
+import settings from "./en/settings";
+import switcher from "./en/switcher";
+
+const en = { auth, chat, common, conversation, inbox, settings, switcher };
+
+const i18n = createInstance();
+i18n.init({
+  lng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React already keeps text as text.
+  interpolation: { escapeValue: false },
+});
+
+/** `t("inbox.empty.waiting")`: the first part of a key names its file in `en/`. */
+export const t = (key, values) => i18n.t(key, values);

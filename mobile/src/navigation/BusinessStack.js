@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+import { MEMBERSHIPS_KEY } from "../api/keys";
+import { navigationRef, openPendingPlace } from "../hooks/places";
+import { useAccount } from "../hooks/useAccount";
+import { ConversationScreen } from "../screens/conversation/ConversationScreen";
+import { selectActiveBusinessId } from "../store/workspace";
+import { BusinessScope } from "./BusinessScope";
+import { Container } from "./Container";
+import { linking } from "./linking";
+import { NO_HEADER } from "./stacks";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator();
+
+const inItsBusiness = ({ route, children }) => (
+  <BusinessScope businessId={route.params.businessId}>{children}</BusinessScope>
+);
+
+const lastUsedBusiness = ({ store, queryClient }) =>
+  selectActiveBusinessId(store.getState()) ??
+  queryClient.getQueryData(MEMBERSHIPS_KEY)[0].businessId;
+
+export const BusinessStack = () => {
+  const account = useAccount();
+  const [firstParams] = useState(() => ({ businessId: lastUsedBusiness(account) }));
+  return (
+    <Container ref={navigationRef} linking={linking} onReady={openPendingPlace}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inItsBusiness}>
+        <Stack.Screen name="Tabs" component={Tabs} initialParams={firstParams} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+      </Stack.Navigator>
+    </Container>
+  );
+};

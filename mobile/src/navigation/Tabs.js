@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
+import { useDispatch } from "react-redux";
+import { useBusiness } from "../hooks/useBusiness";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { businessOpened } from "../store/workspace";
+import { InboxRoute } from "./InboxRoute";
+import { NO_HEADER } from "./stacks";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export const Tabs = () => {
+  const { businessId } = useBusiness();
+  const dispatch = useDispatch();
+  useEffect(() => void dispatch(businessOpened(businessId)), [dispatch, businessId]);
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      <Tab.Screen name="Inbox" component={InboxRoute} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+};

@@ -1,0 +1,40 @@
+import { Pressable, ScrollView, View } from "react-native";
+import { VIEWS } from "#core/views";
+import { Text } from "../../../components/Text";
+import { t } from "../../../i18n";
+import { formatCount } from "../../../i18n/format";
+
+export const ViewTabs = ({ current, counts, onChoose }) => (
+  <View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View role="tablist" className="grow flex-row gap-1.5 px-4 pb-1">
+        {VIEWS.map((view) => {
+          const selected = view === current;
+          const name = t(`inbox.views.${view}`);
+          const count = counts ? formatCount(counts[view]) : "–";
+          return (
+            <Pressable
+              key={view}
+              role="tab"
+              aria-selected={selected}
+              aria-label={`${name}, ${count}`}
+              onPress={() => onChoose(view)}
+              className={`min-h-[48px] min-w-[48px] grow items-center justify-center rounded-field border px-2 py-1 active:opacity-70 ${selected ? "border-accent bg-accent" : "border-border bg-surface"}`}
+            >
+              <Text variant="message" weight="bold" tone={selected ? "onAccent" : "text"}>
+                {count}
+              </Text>
+              <Text variant="caption" weight="semibold" tone={selected ? "onAccent" : "muted"}>
+                {name}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  </View>
+);

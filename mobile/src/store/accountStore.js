@@ -1,0 +1,10 @@
+import { draftsSlice } from "./drafts";
+import { inboxSlice } from "./inbox";
+import { outboxSlice } from "./outbox";
+import { createPersistedStore } from "./persistedStore";
+import { workspaceSlice } from "./workspace";
+
+const SLICES = [workspaceSlice, inboxSlice, draftsSlice, outboxSlice];
+
+/** Each account has a store of its own, so nothing of one can show under another. */
+export const createAccountStore = (accountKey) => createPersistedStore(accountKey, SLICES);

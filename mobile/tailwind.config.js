@@ -1,0 +1,19 @@
+const { PALETTES } = require("./src/theme/palettes");
+
+// Each token is a variable that the theme sets, so `bg-surface` and `text-muted` follow it.
+const colors = Object.fromEntries(
+  Object.keys(PALETTES.dark).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
+);
+
+module.exports = {
+  content: ["./src/**/*.js"],
+  darkMode: "class",
+  presets: [require("nativewind/preset")],
+  theme: {
+    colors: { transparent: "transparent", ...colors },
+    extend: {
+      borderRadius: { field: "16px", card: "18px", chip: "20px", button: "22px", sheet: "26px" },
+      maxWidth: { column: "720px" },
+    },
+  },
+};

@@ -1,0 +1,10 @@
+const reactNative = require("@react-native/jest-preset/jest/resolver");
+const worklets = require("react-native-worklets/jest/resolver");
+
+// Both presets' resolvers, chained, so that the real Reanimated runs.
+module.exports = (request, options) =>
+  worklets(request, {
+    ...options,
+    defaultResolver: (name, inner) =>
+      reactNative(name, { ...inner, defaultResolver: options.defaultResolver }),
+  });
