@@ -1,0 +1,54 @@
+import { View } from "react-native";
+import { Avatar } from "../../../components/Avatar";
+import { Badge } from "../../../components/Badge";
+import { WindowBadge } from "../../../components/ChatBadges";
+import { BackButton } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { useBusiness } from "../../../hooks/useBusiness";
+import { useClock } from "../../../hooks/useClock";
+import { useMembers } from "../../../hooks/useResource";
+import { t } from "../../../i18n";
+import { formatClock, formatDay } from "../../../i18n/format";
+
+const useAssigneeWords = (assigneeId) => {
+  const { memberId } = useBusiness();
+  const assignee = useMembers().data?.find(({ id }) => id === assigneeId);
+  if (!assigneeId) return t("conversation.unassigned");
+  if (assigneeId === memberId) return t("conversation.withMe");
+  return assignee && t("conversation.withTeammate", { name: assignee.displayName });
+};
+
+const SnoozeBadge = ({ until }) => {
+  const day = useClock((now) => formatDay(until, now));
+  return <Badge label={t("conversation.snoozedUntil", { day, time: formatClock(until) })} />;
+};
+
+const Identity = ({ conversation }) => {
+  const { contact, channel, assigneeId, status, snoozeUntil } = conversation;
+  const place = [useBusiness().businessName, useAssigneeWords(assigneeId)];
+  return (
+    <>
+      <Avatar name={contact.name} channel={channel} size={42} />
+      <View className="ml-2 flex-1 py-1.5">
+        <Text role="heading" variant="message" weight="bold" numberOfLines={1}>
+          {contact.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+            {place.filter(Boolean).join(" · ")}
+          </Text>
+          <WindowBadge conversation={conversation} />
+          {status === "closed" && <Badge label={t("conversation.closed")} />}
+          {status === "snoozed" && <SnoozeBadge until={snoozeUntil} />}
+        </View>
+      </View>
+    </>
+  );
+};
+
+export const ChatHeader = ({ conversation, back }) => (
+  <View className={`min-h-[60px] flex-row items-center gap-1 pr-4 ${back ? "pl-1" : "pl-4"}`}>
+    {back && <BackButton />}
+    {conversation && <Identity conversation={conversation} />}
+  </View>
+);
