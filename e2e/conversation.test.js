@@ -30,7 +30,7 @@ describe("the conversation screen", { skip }, () => {
     assert.deepEqual(await idsIn(ana, "unassigned"), []);
     assert.deepEqual(await idsIn(ana, "mine"), [chat.id]);
     await button(page, "Back").click();
-    await page.getByRole("tab", { name: "Mine, 1" }).click();
+    await page.getByRole("tab", { name: "1 Mine" }).click();
     await page.getByRole("button", { name: /^Yuki Mori/ }).waitFor();
     assert.deepEqual(page.problems, []);
   });
@@ -67,7 +67,21 @@ describe("the conversation screen", { skip }, () => {
     await receive(visitor, "Any news?");
     const [woken] = await ana.view("mine");
     assert.deepEqual([woken.id, woken.status, woken.unreadCount], [chat.id, "open", 1]);
-    await page.getByRole("tab", { name: "Mine, 1" }).waitFor();
+    await page.getByRole("tab", { name: "1 Mine" }).waitFor();
+  });
+
+  it("assigns, closes, reopens and snoozes from the header", async () => {
+    const { page, ana, ben, chat } = await openChat();
+    await button(page, "Assign").click();
+    await page.getByRole("dialog").getByRole("button", { name: "Ben Okafor" }).click();
+    await page.getByText("Ana Martins assigned this chat to Ben Okafor").waitFor();
+    await button(page, "Close").click();
+    await button(page, "Reopen").click();
+    await button(page, "Snooze").click();
+    await button(page, "1 hour").click();
+    await button(page, "Reopen").waitFor();
+    const { status, assigneeId } = await ana.chat(chat);
+    assert.deepEqual([status, assigneeId], ["snoozed", ben.id]);
   });
 
   it("check 5: typing /ho offers the quick reply /hours, which fills the message", async () => {

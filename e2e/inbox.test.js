@@ -15,15 +15,15 @@ describe("the inbox", { skip }, () => {
   it("moves rows and counts live, also after the access token has expired", async () => {
     const { ana, receive } = await stage.world.addTeam();
     const page = await stage.open(ana);
-    await tab(page, "Waiting, 0").click();
+    await tab(page, "0 Waiting").click();
     stage.world.clock.advance(HOUR);
     const chat = await receive(newCustomer("Lena Fischer"), "Is the blue frame in?");
     await row(page, "Lena Fischer").getByText("Open · 23 h left").waitFor();
-    await tab(page, "Waiting, 1").waitFor();
+    await tab(page, "1 Waiting").waitFor();
 
     await ana.act(chat, "close");
     await row(page, "Lena Fischer").waitFor({ state: "detached" });
-    await tab(page, "Closed, 1").click();
+    await tab(page, "1 Closed").click();
     await row(page, "Lena Fischer").waitFor();
     assert.deepEqual(page.problems, []);
   });
@@ -34,9 +34,9 @@ describe("the inbox", { skip }, () => {
     await stage.world.join(luna.business, "Ana Martins", "agent", ana.email);
     await luna.receive(newCustomer("Inês Carvalho"), "Can I move Thursday?");
     const page = await stage.open(ana);
-    await page.getByRole("button", { name: "Harbor Bikes, switch business" }).click();
+    await row(page, "Harbor Bikes").click();
     await row(page, "Luna Dental").click();
-    await tab(page, "Unassigned, 1").click();
+    await tab(page, "1 Unassigned").click();
     await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes("unassigned"));
 
     await page.goto(stage.world.url);

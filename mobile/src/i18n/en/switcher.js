@@ -1,6 +1,6 @@
 export default {
   title: "Businesses",
-  open: "{{business}}, switch business",
+  open: "Switch business",
   longestWait: "Longest wait {{span}}",
   waiting: "{{count}} waiting · longest {{span}}",
   nothingWaiting: "Nothing waiting",

@@ -11,8 +11,7 @@ import { Thread } from "./components/Thread";
 import { useMarkRead } from "./hooks/useMarkRead";
 import { useThread } from "./hooks/useThread";
 
-/** One chat, without a page around it. Give it its id as `key`. */
-export const Conversation = ({ conversationId, back }) => {
+const Conversation = ({ conversationId, back }) => {
   const query = useQuery(conversationQuery(useBusiness(), conversationId));
   const thread = useThread(conversationId);
   const { lastSeenMessageId } = thread;

@@ -35,7 +35,7 @@ export const BusinessHeader = () => {
     <>
       <Pressable
         role="button"
-        aria-label={t("switcher.open", { business: businessName })}
+        accessibilityHint={t("switcher.open")}
         onPress={openSwitcher}
         className="flex-row items-center gap-3 px-4 py-3 active:opacity-70"
       >

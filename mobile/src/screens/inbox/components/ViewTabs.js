@@ -21,7 +21,6 @@ export const ViewTabs = ({ current, counts, onChoose }) => (
               key={view}
               role="tab"
               aria-selected={selected}
-              aria-label={`${name}, ${count}`}
               onPress={() => onChoose(view)}
               className={`min-h-[48px] min-w-[48px] grow items-center justify-center rounded-field border px-2 py-1 active:opacity-70 ${selected ? "border-accent bg-accent" : "border-border bg-surface"}`}
             >
