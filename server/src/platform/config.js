@@ -5,7 +5,6 @@ const url = (protocol, error) => z.url({ protocol, error });
 const webUrl = url(/^https?$/, "must start with http:// or https://").transform((text) =>
   text.replace(/\/+$/, ""),
 );
-const onOrOff = z.stringbool({ error: "must be on or off" });
 
 const settings = z.object({
   PORT: z
@@ -18,10 +17,6 @@ const settings = z.object({
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: url(/^postgres(ql)?$/, "must start with postgres://").optional(),
   WHATSAPP_API_URL: webUrl.default("https://graph.facebook.com/v26.0"),
-  SMTP_URL: url(/^smtps?$/, "must start with smtp:// or smtps://").optional(),
-  MAIL_FROM: z.string().optional(),
-  SENTRY_DSN: webUrl.optional(),
-  WEB_PUSH: onOrOff.default(true),
   TRUST_PROXY: z.string().default("loopback"),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });

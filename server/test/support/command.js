@@ -7,8 +7,8 @@ import { fileURLToPath } from "node:url";
 const BIN = fileURLToPath(new URL("../../bin/team-inbox.js", import.meta.url));
 
 // Only the given settings reach the command, and nothing of it can reach Meta.
-const launch = (args, settings) =>
-  spawn(process.execPath, [BIN, ...args], {
+const launch = (args, settings, bin = BIN) =>
+  spawn(process.execPath, [bin, ...args], {
     env: { PATH: process.env.PATH, WHATSAPP_API_URL: "http://127.0.0.1:1", ...settings },
   });
 
@@ -32,8 +32,8 @@ export const commandJson = async (args, settings, stdin) => {
 };
 
 /** Starts `serve` or `demo` as a process of its own, and gives what it printed once ready. */
-export const startProcess = async (command, settings) => {
-  const child = launch([command, "--json"], { PORT: "0", ...settings });
+export const startProcess = async (command, settings, bin) => {
+  const child = launch([command, "--json"], { PORT: "0", ...settings }, bin);
   let errors = "";
   child.stderr.on("data", (chunk) => (errors += chunk));
   const exited = once(child, "close").then(([code]) => code);
