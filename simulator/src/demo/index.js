@@ -1,10 +1,32 @@
 import { listBusinesses } from "../../../server/src/services/team.js";
+import { startShop } from "../shop.js";
+import { startSimulator } from "../whatsapp/index.js";
 import { seedInbox } from "./inbox.js";
 import { ACCOUNTS, seedTeams } from "./teams.js";
 
+const SHOP_NAME = "Harbor Bikes";
+
 /** Seeds a new demo, and starts what stands in for the outside world. */
 export const startDemo = async (app) => {
-  app.config.whatsappApiUrl = "http://127.0.0.1:1";
+  const simulator = await startSimulator();
+  app.config.whatsappApiUrl = simulator.apiUrl;
   if ((await listBusinesses(app)).length === 0) await seedInbox(app, await seedTeams(app));
-  return { serverIsUp: async () => ({ accounts: ACCOUNTS }), close: async () => {} };
+
+  // The simulator forgets its tokens when it stops. Oldest first, so each keeps its number.
+  const businesses = (await listBusinesses(app)).sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
+  for (const business of businesses) {
+    await simulator.connect(app, business, () => app.config.publicUrl);
+  }
+
+  let shop;
+  return {
+    serverIsUp: async () => {
+      const owner = businesses.find(({ name }) => name === SHOP_NAME) ?? businesses[0];
+      shop = await startShop(app, owner.id);
+      return { accounts: ACCOUNTS, customerUrl: simulator.url, shopUrl: shop.url };
+    },
+    close: () => Promise.all([shop?.close(), simulator.close()]),
+  };
 };
