@@ -17,6 +17,10 @@ const settings = z.object({
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: url(/^postgres(ql)?$/, "must start with postgres://").optional(),
   WHATSAPP_API_URL: webUrl.default("https://graph.facebook.com/v26.0"),
+  SMTP_URL: url(/^smtps?$/, "must start with smtp:// or smtps://").optional(),
+  MAIL_FROM: z.email("must be an email address").optional(),
+  WEB_PUSH: z.stringbool("must be on or off").default(true),
+  SENTRY_DSN: url(/^https?$/, "must be the address that Sentry gives").optional(),
   TRUST_PROXY: z.string().default("loopback"),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
