@@ -8,6 +8,8 @@ export default {
   time: "Time",
   delete: "Delete",
   discard: "Discard",
+  discardChanges: "Discard your changes?",
+  keepEditing: "Keep editing",
   dismiss: "Dismiss",
   edit: "Edit",
   save: "Save",
