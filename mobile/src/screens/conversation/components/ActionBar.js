@@ -6,17 +6,33 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { mayAssign } from "#core/transitions";
+import { AssignChoices } from "../../../components/AssignChoices";
 import { Chip, ChipRow } from "../../../components/Chip";
 import { Sheet } from "../../../components/Sheet";
+import { SnoozeChoices } from "../../../components/SnoozeChoices";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
 import { useChatAction } from "../hooks/useChatAction";
-import { AssignChoices } from "./AssignChoices";
 import { HandOverForm } from "./HandOverForm";
-import { SnoozeChoices } from "./SnoozeChoices";
 
-const SHEETS = { assign: AssignChoices, handOver: HandOverForm, snooze: SnoozeChoices };
+const Assign = ({ conversation, act, disabled }) => (
+  <AssignChoices
+    conversations={[conversation]}
+    disabled={disabled}
+    onPick={(assigneeId) => act({ path: "assign", assigneeId })}
+  />
+);
+
+const Snooze = ({ conversation, act, disabled }) => (
+  <SnoozeChoices
+    conversations={[conversation]}
+    disabled={disabled}
+    onPick={(snoozeUntil) => act({ path: "snooze", snoozeUntil })}
+  />
+);
+
+const SHEETS = { assign: Assign, handOver: HandOverForm, snooze: Snooze };
 
 export const ActionBar = ({ conversation, lastSeenMessageId }) => {
   const { memberId, role } = useBusiness();

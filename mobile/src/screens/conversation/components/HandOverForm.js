@@ -22,7 +22,7 @@ export const HandOverForm = ({ conversation, act, disabled }) => {
       .filter(({ id }) => id !== conversation.assigneeId)
       .map(({ id, displayName, away }) => ({
         value: id,
-        label: away ? `${displayName} · ${t("conversation.assign.away")}` : displayName,
+        label: away ? `${displayName} · ${t("chat.assign.away")}` : displayName,
       }));
     if (options.length === 0) return <Text tone="muted">{say("noTeammates")}</Text>;
     return (
