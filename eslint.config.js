@@ -61,6 +61,7 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   { files: ["core/src/**"], languageOptions: { globals: globals["shared-node-browser"] } },
+  { files: ["mobile/serviceWorker/**"], languageOptions: { globals: globals.serviceworker } },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   {
     plugins: { import: expo.find(({ plugins }) => plugins?.import).plugins.import },

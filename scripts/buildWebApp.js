@@ -1,8 +1,17 @@
+import { createHash } from "node:crypto";
 import fs from "node:fs";
+import path from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { EXPO_SETTINGS, filesIn, fromRoot, run, whenStale } from "./run.js";
 
-const SOURCES = ["core/src", "mobile/src", "mobile/public", "mobile/assets", "package-lock.json"];
+const SOURCES = [
+  "core/src",
+  "mobile/src",
+  "mobile/public",
+  "mobile/assets",
+  "mobile/serviceWorker",
+  "package-lock.json",
+];
 const CONFIGS = [
   "index.js",
   "app.config.js",
@@ -19,6 +28,26 @@ const precompress = (file) => {
   fs.writeFileSync(`${file}.gz`, gzipSync(bytes));
 };
 
+const buildServiceWorker = async () => {
+  const appFiles = filesIn("dist/web").map((file) => ({
+    url: `/${path.relative("dist/web", file).replaceAll(path.sep, "/")}`,
+    revision: createHash("sha256")
+      .update(fs.readFileSync(fromRoot(file)))
+      .digest("hex")
+      .slice(0, 16),
+  }));
+  const { build } = await import("esbuild");
+  await build({
+    entryPoints: [fromRoot("mobile/serviceWorker/index.js")],
+    outfile: fromRoot("dist/web/sw.js"),
+    alias: { "#core": fromRoot("core/src") },
+    bundle: true,
+    minify: true,
+    target: "es2020",
+    define: { "self.APP_FILES": JSON.stringify(appFiles), "process.env.NODE_ENV": '"production"' },
+  });
+};
+
 export const buildWebApp = () => {
   const files = filesIn(
     ...SOURCES,
@@ -33,6 +62,7 @@ export const buildWebApp = () => {
       // `npm pack --json` and the like own the standard output.
       stdio: ["ignore", 2, 2],
     });
+    await buildServiceWorker();
     for (const file of filesIn("dist/web"))
       if (/\.(js|css)$/.test(file)) precompress(fromRoot(file));
   });

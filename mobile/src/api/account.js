@@ -1,19 +1,11 @@
-import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { AppState } from "react-native";
-import { EVENTS } from "#core/events";
+import { QueryClient } from "@tanstack/react-query";
 import { DAY } from "#core/time";
-import { watchNetwork } from "../device/network";
 import { createAccountStore } from "../store/accountStore";
-import { selectActiveBusinessId } from "../store/workspace";
+import { BACKGROUND_WORK } from "./backgroundWork";
 import { Unreachable } from "./errors";
 import { callsUnder, createRequest } from "./http";
-import { syncInbox } from "./inbox/sync";
-import { businessKey, MEMBERSHIPS_KEY } from "./keys";
-import { createLive, LIVE } from "./live";
-import { syncMemberships } from "./memberships";
-import { runOutbox } from "./outbox/run";
+import { createLive } from "./live";
 import { createSession } from "./session";
-import { syncThreads } from "./thread/sync";
 
 const createQueryClient = () =>
   new QueryClient({
@@ -29,50 +21,6 @@ const createQueryClient = () =>
     },
   });
 
-const catchUp = ({ live, queryClient }) => {
-  const refetch = async (queryKey) => {
-    // A first load that is still on its way may predate the gap, and invalidating alone keeps it.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  };
-  return [
-    live.on(LIVE.connected, () => refetch(MEMBERSHIPS_KEY)),
-    live.on(EVENTS.resync, () => refetch(MEMBERSHIPS_KEY)),
-    live.on(LIVE.joined, ({ businessId }) => refetch(businessKey(businessId))),
-    live.on(EVENTS.resourceChanged, ({ businessId, resource }) =>
-      refetch(businessKey(businessId, resource)),
-    ),
-  ];
-};
-
-const stayConnected = ({ serverUrl, live, store, queryClient }) => {
-  const follow = () => live.follow(selectActiveBusinessId(store.getState()));
-  follow();
-  live.open();
-  const foreground = AppState.addEventListener("change", (state) => {
-    focusManager.setFocused(state === "active");
-    if (state !== "active") return;
-    live.open();
-    queryClient.invalidateQueries();
-  });
-  const stopWatching = watchNetwork(serverUrl, (online) => {
-    onlineManager.setOnline(online);
-    if (online) live.open();
-    else live.close();
-  });
-  return [store.subscribe(follow), () => foreground.remove(), stopWatching, live.close];
-};
-
-// Each takes the account, and returns a function, or a list of them, that stops it.
-const BACKGROUND_WORK = [
-  catchUp,
-  syncMemberships,
-  syncInbox,
-  syncThreads,
-  runOutbox,
-  stayConnected,
-];
-
 /** Everything that belongs to one signed-in person: their store, cache, calls and socket. */
 export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }) => {
   const key = `account:${user.id}`;
@@ -84,6 +32,8 @@ export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }
     firstAccessToken,
     onEnded,
   });
+
+  const lastTasks = new Set();
 
   const account = {
     key,
@@ -103,7 +53,13 @@ export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }
       await persistor.flush();
       persistor.pause();
     },
+    /** Sign-out awaits `task()` while calls still work, and goes on if it fails. */
+    beforeWipe: (task) => {
+      lastTasks.add(task);
+      return () => void lastTasks.delete(task);
+    },
     wipe: async () => {
+      await Promise.allSettled([...lastTasks].map(async (task) => task()));
       await account.close();
       account.queryClient.clear();
       await persistor.purge();

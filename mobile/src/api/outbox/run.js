@@ -9,6 +9,14 @@ const RETRY_MS = 3 * SECOND;
 // An ended sign-in and a rate limit say nothing about the message itself.
 const mayPassLater = (error) => error instanceof Unreachable || [401, 429].includes(error.status);
 
+const requestFor = (send) => {
+  const { clientId, direction, lastSeenMessageId, sendAnyway, templateId, variables } = send;
+  const { body, buttons, attachments } = send;
+  // The server writes a template's words. Its `body` here is only a preview.
+  const content = templateId ? { templateId, variables } : { body, buttons };
+  return { clientId, direction, lastSeenMessageId, sendAnyway, attachments, ...content };
+};
+
 /** Sends what is queued, one message at a time in each chat. Its `clientId` makes a repeat safe. */
 export const runOutbox = ({ store, queryClient, apiFor }) => {
   const busyChats = new Set();
@@ -29,17 +37,11 @@ export const runOutbox = ({ store, queryClient, apiFor }) => {
   };
 
   const deliver = async (send) => {
-    const { businessId, conversationId, clientId, direction, body, lastSeenMessageId, sendAnyway } =
-      send;
+    const { businessId, conversationId, clientId } = send;
     busyChats.add(conversationId);
     try {
-      const message = await apiFor(businessId).post(`/conversations/${conversationId}/messages`, {
-        clientId,
-        direction,
-        body,
-        lastSeenMessageId,
-        sendAnyway,
-      });
+      const path = `/conversations/${conversationId}/messages`;
+      const message = await apiFor(businessId).post(path, requestFor(send));
       putMessage(queryClient, { businessId, conversationId, message });
       store.dispatch(sendRemoved(clientId));
     } catch (error) {

@@ -1,0 +1,18 @@
+import { catchUp, stayConnected } from "./connection";
+import { syncInbox } from "./inbox/sync";
+import { syncMemberships } from "./memberships";
+import { runOutbox } from "./outbox/run";
+import { syncThreads } from "./thread/sync";
+
+/**
+ * What runs while someone is signed in. Each takes the account, and returns a function, or a list
+ * of them, that stops it. `account.beforeWipe(task)` adds something to do at sign-out.
+ */
+export const BACKGROUND_WORK = [
+  catchUp,
+  syncMemberships,
+  syncInbox,
+  syncThreads,
+  runOutbox,
+  stayConnected,
+];

@@ -1,0 +1,41 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { EVENTS } from "#core/events";
+import { watchNetwork } from "../device/network";
+import { selectActiveBusinessId } from "../store/workspace";
+import { businessKey, MEMBERSHIPS_KEY } from "./keys";
+import { LIVE } from "./live";
+
+export const catchUp = ({ live, queryClient }) => {
+  const refetch = async (queryKey) => {
+    // A first load that is still on its way may predate the gap, and invalidating alone keeps it.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  };
+  return [
+    live.on(LIVE.connected, () => refetch(MEMBERSHIPS_KEY)),
+    live.on(EVENTS.resync, () => refetch(MEMBERSHIPS_KEY)),
+    live.on(LIVE.joined, ({ businessId }) => refetch(businessKey(businessId))),
+    live.on(EVENTS.resourceChanged, ({ businessId, resource }) =>
+      refetch(businessKey(businessId, resource)),
+    ),
+  ];
+};
+
+export const stayConnected = ({ serverUrl, live, store, queryClient }) => {
+  const follow = () => live.follow(selectActiveBusinessId(store.getState()));
+  follow();
+  live.open();
+  const foreground = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    if (state !== "active") return;
+    live.open();
+    queryClient.invalidateQueries();
+  });
+  const stopWatching = watchNetwork(serverUrl, (online) => {
+    onlineManager.setOnline(online);
+    if (online) live.open();
+    else live.close();
+  });
+  return [store.subscribe(follow), () => foreground.remove(), stopWatching, live.close];
+};
