@@ -4,10 +4,11 @@ import chat from "./en/chat";
 import common from "./en/common";
 import conversation from "./en/conversation";
 import inbox from "./en/inbox";
+import notifications from "./en/notifications";
 import settings from "./en/settings";
 import switcher from "./en/switcher";
 
-const en = { auth, chat, common, conversation, inbox, settings, switcher };
+const en = { auth, chat, common, conversation, inbox, notifications, settings, switcher };
 
 const i18n = createInstance();
 i18n.init({

@@ -1,10 +1,12 @@
 import { sql } from "kysely";
+import { withDefaults } from "#core/notifications/settings";
 
 /** A person's businesses, each with what the switcher shows. */
 export const listMemberships = async (db, userId) => {
   const { rows } = await sql`
     select m.id, m.business_id, b.name as business_name, m.display_name, m.role, m.away,
-      m.notify_enabled, b.timezone, b.currency, b.price_per_template_msg, b.wait_target_minutes,
+      m.notify_enabled, m.notifications,
+      b.timezone, b.currency, b.price_per_template_msg, b.wait_target_minutes,
       (select count(*) from conversations
         where business_id = b.id and listed and status = 'open' and unread_count > 0
           and (assignee_id is null or assignee_id = m.id)) as unread_count,
@@ -19,5 +21,5 @@ export const listMemberships = async (db, userId) => {
     ) waiting
     where m.user_id = ${userId} and m.removed_at is null
     order by b.name, b.id`.execute(db);
-  return rows;
+  return rows.map((row) => ({ ...row, notifications: withDefaults(row.notifications) }));
 };

@@ -1,9 +1,12 @@
 import * as z from "zod";
 import { idParams } from "#core/schemas/common";
+import { notificationChanges } from "#core/schemas/notifications";
 import { changeMembership, membershipsOf } from "../../services/memberships.js";
 import { wholeList } from "../lists.js";
 
-const membershipBody = z.object({ notifyEnabled: z.boolean(), away: z.boolean() }).partial();
+const membershipBody = z
+  .object({ notifyEnabled: z.boolean(), away: z.boolean(), notifications: notificationChanges })
+  .partial();
 
 export default (http, app) => {
   http.get("/memberships", { schema: { summary: "My businesses" } }, async ({ user }) =>
