@@ -12,3 +12,5 @@ export const signInBody = z.object({
 });
 
 export const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const resetBody = z.object({ email });

@@ -4,6 +4,7 @@ import { Provider } from "react-redux";
 import { currentAccount } from "../api/currentAccount";
 import { AccountContext } from "../hooks/useAccount";
 import { useMemberships } from "../hooks/useMemberships";
+import { ForgotPasswordScreen } from "../screens/auth/ForgotPasswordScreen";
 import { NoBusinessScreen } from "../screens/auth/NoBusinessScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
 import { selectUser } from "../store/account";
@@ -12,7 +13,7 @@ import { BusinessStack } from "./BusinessStack";
 import { Container } from "./Container";
 import { stackOf } from "./stacks";
 
-const SignInStack = stackOf({ SignIn: SignInScreen });
+const SignInStack = stackOf({ SignIn: SignInScreen, ForgotPassword: ForgotPasswordScreen });
 
 const NoBusinessStack = stackOf({ NoBusiness: NoBusinessScreen });
 

@@ -1,7 +1,14 @@
 import { sql } from "kysely";
 
-export const insertSession = (db, session) =>
-  db.insertInto("sessions").values(session).returning(["id", "userId"]).executeTakeFirstOrThrow();
+/** Gives nothing if a reset replaced the user's password while it was being checked. */
+export const insertSession = async (db, user, { refreshHash, expiresAt }) => {
+  const { rows } = await sql`
+    insert into sessions (user_id, refresh_hash, expires_at)
+    select id, ${refreshHash}, ${expiresAt} from users
+    where id = ${user.id} and password_hash = ${user.passwordHash} for share
+    returning id, user_id`.execute(db);
+  return rows[0];
+};
 
 export const findSession = (db, id) =>
   db.selectFrom("sessions").select(["id", "userId"]).where("id", "=", id).executeTakeFirst();

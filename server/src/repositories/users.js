@@ -24,3 +24,6 @@ export const findPasswordLink = (db, tokenHash, now) =>
 
 export const deletePasswordLinks = (db, userId) =>
   db.deleteFrom("passwordLinks").where("userId", "=", userId).returning("tokenHash").execute();
+
+export const deleteExpiredPasswordLinks = (db, now) =>
+  db.deleteFrom("passwordLinks").where("expiresAt", "<=", now).execute();

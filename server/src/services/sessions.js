@@ -17,24 +17,27 @@ const FAILURES_FOR_ADDRESS = { max: 200, periodMs: 15 * MINUTE };
 // An unknown address takes as long to refuse as a wrong password.
 const decoyHash = perApp(() => hash(randomToken()));
 
+const wrongCredentials = () => unauthorized("wrong_credentials", "Wrong email or password.");
+
 const expiry = (app) => toIso(app.clock.now() + IDLE_SESSION_MS);
 
 export const signIn = async (app, { email, password }, ip) => {
+  const user = await findUserByEmail(app.db, email);
   const attempts = [
-    await spendAttempt(app, `sign-in ${ip} ${email}`, FAILURES_FOR_ACCOUNT),
+    // Counted for each password, so that a reset lets a locked-out person in at once.
+    await spendAttempt(app, `sign-in ${ip} ${email} ${user?.passwordHash}`, FAILURES_FOR_ACCOUNT),
     await spendAttempt(app, `sign-in ${ip}`, FAILURES_FOR_ADDRESS),
   ];
-  const user = await findUserByEmail(app.db, email);
   const matches = await verify(user?.passwordHash ?? (await decoyHash(app)), password);
-  if (!matches) throw unauthorized("wrong_credentials", "Wrong email or password.");
+  if (!matches) throw wrongCredentials();
   for (const giveBack of attempts) await giveBack();
 
   const refreshToken = randomToken();
-  const session = await insertSession(app.db, {
-    userId: user.id,
+  const session = await insertSession(app.db, user, {
     refreshHash: hashToken(refreshToken),
     expiresAt: expiry(app),
   });
+  if (!session) throw wrongCredentials();
   return {
     accessToken: await issueAccessToken(app, session),
     refreshToken,

@@ -3,6 +3,7 @@ import { TOPICS } from "../platform/bus.js";
 import { repeat } from "../platform/repeat.js";
 import { deleteOldAttempts } from "../repositories/attempts.js";
 import { deleteExpiredSessions } from "../repositories/sessions.js";
+import { deleteExpiredPasswordLinks } from "../repositories/users.js";
 import { wakeDueSnoozes } from "../services/chats/snoozes.js";
 import { replayHeldStatuses } from "../services/chats/statuses.js";
 import { removeUnclaimedFiles } from "../services/files.js";
@@ -10,6 +11,7 @@ import { removeUnclaimedFiles } from "../services/files.js";
 const removeExpired = async (app) => {
   const now = toIso(app.clock.now());
   await deleteOldAttempts(app.db, now);
+  await deleteExpiredPasswordLinks(app.db, now);
   app.bus.publish(TOPICS.sessionsEnded, await deleteExpiredSessions(app.db, now));
   await removeUnclaimedFiles(app);
 };

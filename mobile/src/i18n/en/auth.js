@@ -13,4 +13,13 @@ export default {
   noBusiness: "No business linked to this account",
   noBusinessHint: "Ask whoever runs your Team Inbox to add {{email}} to a business.",
   checkAgain: "Check again",
+  reset: {
+    open: "Forgot password?",
+    title: "Reset your password",
+    hint: "We email you a link at which you can choose a new one.",
+    send: "Send the link",
+    sent: "Check your email",
+    sentHint: "If {{email}} has an account, a link is on its way. It works once, for an hour.",
+    back: "Back to sign-in",
+  },
 };

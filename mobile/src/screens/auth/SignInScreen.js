@@ -2,45 +2,36 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Inbox from "lucide-react-native/icons/inbox";
 import Lock from "lucide-react-native/icons/lock";
-import Mail from "lucide-react-native/icons/mail";
-import Server from "lucide-react-native/icons/server";
 import { useState } from "react";
+import { signIn } from "../../api/currentAccount";
 import { Button, IconButton } from "../../components/Button";
 import { FieldError, FormField } from "../../components/FormField";
 import { t } from "../../i18n";
+import { selectLastEmail, selectServerUrl } from "../../store/account";
+import { useDeviceSelector } from "../../store/deviceStore";
+import { AS_TYPED, EmailField, ServerField } from "./components/AuthFields";
 import { AuthPage } from "./components/AuthPage";
-import { useSignInForm } from "./hooks/useSignInForm";
+import { useAuthForm } from "./hooks/useAuthForm";
 
-const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
-
-export const SignInScreen = () => {
-  const { form, submit, serverUrl } = useSignInForm();
+export const SignInScreen = ({ navigation }) => {
+  const serverUrl = useDeviceSelector(selectServerUrl);
+  const email = useDeviceSelector(selectLastEmail);
+  const { form, submit } = useAuthForm("signIn", { serverUrl, email, password: "" }, signIn);
   const { control, formState } = form;
   const [passwordShown, showPassword] = useState(false);
   const [serverShown, showServer] = useState(!serverUrl);
+  const resetPassword = () => {
+    const { password, ...typed } = form.getValues();
+    navigation.navigate("ForgotPassword", typed);
+  };
 
   return (
     <AuthPage icon={Inbox} title={t("auth.title")} subtitle={t("auth.subtitle")}>
-      {serverShown && (
-        <FormField
-          control={control}
-          name="serverUrl"
-          label={t("auth.server")}
-          icon={Server}
-          inputMode="url"
-          {...AS_TYPED}
-        />
-      )}
-      <FormField
+      {serverShown && <ServerField control={control} />}
+      <EmailField
         control={control}
-        name="email"
-        label={t("auth.email")}
-        icon={Mail}
-        inputMode="email"
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
-        {...AS_TYPED}
       />
       <FormField
         control={control}
@@ -64,6 +55,7 @@ export const SignInScreen = () => {
       />
       <FieldError message={formState.errors.root?.message} />
       <Button label={t("auth.signIn")} busy={formState.isSubmitting} onPress={submit} />
+      <Button kind="link" label={t("auth.reset.open")} onPress={resetPassword} />
       {!serverShown && (
         <Button
           kind="link"

@@ -2,6 +2,7 @@ import { text } from "node:stream/consumers";
 import { Option } from "commander";
 import { newPassword } from "#core/schemas/auth";
 import { email, words } from "#core/schemas/common";
+import { createResetLink } from "../../services/passwordResets.js";
 import * as team from "../../services/team.js";
 import { businessOption, checkedBy, given } from "../options.js";
 import { perform } from "../perform.js";
@@ -17,14 +18,16 @@ const nameOption = () =>
 const readPassword = async () =>
   checkedBy(newPassword)((await text(process.stdin)).replace(/\r?\n$/, ""));
 
+const describeLink = ({ passwordLink }) =>
+  `Send them this link to set a password. It works once:\n${passwordLink}`;
+
 const describe = ({ id, displayName, email, role, passwordLink }) =>
   [`${id}  ${displayName}  ${email}  ${role}`]
-    .concat(
-      passwordLink ? `Send them this link to set a password. It works once:\n${passwordLink}` : [],
-    )
+    .concat(passwordLink ? describeLink({ passwordLink }) : [])
     .join("\n");
 
 export const operations = {
+  createResetLink,
   addMember: team.addMember,
   removeMember: team.removeMember,
   setMember: (app, { changes, ...who }) => team.changeMember(app, who, changes),
@@ -63,6 +66,12 @@ export const register = (program) => {
     ({ business: businessId, email }, command) =>
       perform(command, team.removeMember, { businessId, email }, () => `Removed ${email}.`),
   );
+
+  member
+    .command("reset-password")
+    .description("print a link at which someone sets a new password")
+    .requiredOption("--email <address>", "their sign-in", checkedBy(email))
+    .action((who, command) => perform(command, createResetLink, who, describeLink));
 
   member
     .command("list")

@@ -1,4 +1,5 @@
-import { refreshBody, signInBody } from "#core/schemas/auth";
+import { refreshBody, resetBody, signInBody } from "#core/schemas/auth";
+import { requestReset } from "../../services/passwordResets.js";
 import { refresh, signIn, signOut } from "../../services/sessions.js";
 
 export default (http, app) => {
@@ -17,6 +18,20 @@ export default (http, app) => {
     { schema: { summary: "End a sign-in, its sockets and its notifications", body: refreshBody } },
     async ({ body }) => {
       await signOut(app, body.refreshToken);
+      return {};
+    },
+  );
+
+  http.post(
+    "/auth/reset",
+    {
+      schema: {
+        summary: "Email a link to reset the password, if there is an account",
+        body: resetBody,
+      },
+    },
+    async ({ body, ip }) => {
+      await requestReset(app, body.email, ip);
       return {};
     },
   );
