@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { useBusiness } from "../hooks/useBusiness";
-import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { businessOpened } from "../store/workspace";
 import { InboxRoute } from "./InboxRoute";
+import { SettingsStack } from "./SettingsStack";
 import { NO_HEADER } from "./stacks";
 import { TabBar } from "./TabBar";
 
@@ -19,7 +19,7 @@ export const Tabs = () => {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
       <Tab.Screen name="Inbox" component={InboxRoute} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={SettingsStack} />
     </Tab.Navigator>
   );
 };

@@ -1,10 +1,11 @@
 import { getStateFromPath } from "@react-navigation/native";
 import * as Linking from "expo-linking";
 import { routesTo } from "../hooks/places";
+import { settingsLinks } from "./SettingsStack";
 
 const config = {
   screens: {
-    Tabs: { path: "b/:businessId", screens: { Inbox: "inbox", Settings: "settings" } },
+    Tabs: { path: "b/:businessId", screens: { Inbox: "inbox", Settings: settingsLinks } },
     Conversation: "b/:businessId/chat/:conversationId",
   },
 };

@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useLayoutEffect } from "react";
 import { useColorScheme, View } from "react-native";
 import { PALETTES } from "./palettes";
+import { themeSurroundings } from "./surroundings";
 
 const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(" ");
 
@@ -29,6 +30,7 @@ export const useColors = () => useTheme().colors;
 export const ThemeProvider = ({ choice, children }) => {
   const system = useColorScheme();
   const theme = THEMES[choice] ?? THEMES[system] ?? THEMES.light;
+  useLayoutEffect(() => themeSurroundings(choice, theme.colors), [choice, theme]);
   return (
     <ThemeContext.Provider value={theme}>
       <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />

@@ -1,0 +1,3 @@
+export { QuickRepliesScreen } from "./QuickRepliesScreen";
+export { QuickReplyScreen } from "./QuickReplyScreen";
+export { SettingsScreen } from "./SettingsScreen";
