@@ -1,3 +1,4 @@
+import askForSecret from "@inquirer/password";
 import { InvalidArgumentError, Option } from "commander";
 import { id } from "#core/schemas/common";
 
@@ -16,3 +17,12 @@ export const businessOption = () =>
 /** The options that were given, under new names. */
 export const given = (values) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+
+/** From a setting or a prompt, as an argument would show in the process list. */
+export const readSecret = async (setting, message) => {
+  const ask = () =>
+    process.stdin.isTTY ? askForSecret({ message }, { output: process.stderr }) : "";
+  const secret = (process.env[setting] || (await ask())).trim();
+  if (!secret) throw new Error(`Set ${setting}, or run this in a terminal to be asked for it.`);
+  return secret;
+};

@@ -1,7 +1,6 @@
-import askForSecret from "@inquirer/password";
 import * as z from "zod";
 import { connectWhatsapp } from "../../services/whatsappSetup.js";
-import { businessOption, checkedBy } from "../options.js";
+import { businessOption, checkedBy, readSecret } from "../options.js";
 import { perform } from "../perform.js";
 
 const metaId = checkedBy(z.string().regex(/^[\w-]{1,100}$/, "Give the id that Meta shows."));
@@ -12,14 +11,6 @@ const internationalNumber = checkedBy(
     .transform((text) => text.replace(/[\s()-]/g, ""))
     .pipe(z.e164("Give the number with + and its country code.")),
 );
-
-const readSecret = async (setting, message) => {
-  const ask = () =>
-    process.stdin.isTTY ? askForSecret({ message }, { output: process.stderr }) : "";
-  const secret = (process.env[setting] || (await ask())).trim();
-  if (!secret) throw new Error(`Set ${setting}, or run this in a terminal to be asked for it.`);
-  return secret;
-};
 
 const describe = ({ number, webhookUrl, verifyToken, problem }) =>
   [

@@ -37,6 +37,21 @@ const addToChat = (chat, arrival, now) => {
   return message;
 };
 
+const keepFiles = async (tx, chat, { attachments }) => {
+  const fileIds = attachments.flatMap(({ id }) => id ?? []);
+  if (fileIds.length > 0) await claimFiles(tx, chat.conversation, fileIds);
+};
+
+/** Stores a message in a chat that its channel has already found and locked, unless a repeat. */
+export const storeInChat = async ({ tx, now }, chat, message) => {
+  const { businessId, contact } = chat.conversation;
+  const [arrival] = await withoutRepeats(tx, businessId, [{ message }]);
+  if (!arrival) return null;
+  await applyOptOuts(tx, [arrival], [contact]);
+  await keepFiles(tx, chat, message);
+  return addToChat(chat, arrival, now);
+};
+
 /** `ingest` inside a caller's own transaction. Gives `{ arrival, chat, message }` for each new one. */
 export const storeArrivals = async (work, businessId, given) => {
   const { tx, now } = work;
@@ -63,10 +78,7 @@ export const storeArrivals = async (work, businessId, given) => {
     chat: chats[index],
     message: addToChat(chats[index], arrival, now),
   }));
-  for (const { chat, message } of stored) {
-    const fileIds = message.attachments.flatMap(({ id }) => id ?? []);
-    if (fileIds.length > 0) await claimFiles(tx, chat.conversation, fileIds);
-  }
+  for (const { chat, message } of stored) await keepFiles(tx, chat, message);
   return stored;
 };
 
