@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { embedSnippet } from "../../server/src/channels/web/embed.js";
+import { embedSnippet, enquiryAddress } from "../../server/src/channels/web/embed.js";
 import { html } from "../../server/src/routes/page.js";
 import { requireBusiness } from "../../server/src/services/team.js";
 import { allowedOrigins, setAllowedOrigins } from "../../server/src/services/widgetSites.js";
@@ -12,6 +12,7 @@ const PAGES = new Map([
   ["/products", { title: "Products", text: "Ask us what is in stock, and in which sizes." }],
   ["/delivery", { title: "Delivery", text: "Orders placed before noon leave on the same day." }],
   ["/returns", { title: "Returns", text: "Send anything back within 30 days." }],
+  ["/contact", { title: "Contact", text: "We answer enquiries by email.", hasForm: true }],
 ]);
 
 const NOT_FOUND = { title: "Page not found", text: "Choose a page from the menu." };
@@ -22,21 +23,35 @@ const STYLE = `<style>
     background: light-dark(#fbf8f2, #171512); color: light-dark(#241f18, #f3eee4) }
   nav { display: flex; flex-wrap: wrap; gap: 0 20px; border-bottom: 1px solid }
   a { padding: 12px 0; color: inherit }
+  form, label { display: grid; gap: 4px } form { gap: 16px; padding-bottom: 80px }
+  input, textarea, button { min-height: 44px; font: inherit }
   h1 { margin: 48px 0 8px; font-size: 2.4rem }
 </style>`;
 
 const MENU = [...PAGES].map(([path, { title }]) => html`<a href="${path}">${title}</a>`.text);
 
-const draw = (shopName, { title, text }, snippet) => `<!doctype html>
+const enquiryForm = (action) =>
+  html`<form method="post" action="${action}">
+    <label>Name <input name="name" autocomplete="name" maxlength="100" /></label>
+    <label>Email <input name="email" type="email" autocomplete="email" required /></label>
+    <label>Subject <input name="subject" maxlength="200" /></label>
+    <label
+      >Your enquiry <textarea name="message" rows="4" maxlength="4096" required></textarea>
+    </label>
+    <button>Send enquiry</button>
+  </form>`;
+
+const draw = (shopName, { title, text, hasForm }, publicUrl, businessId) => `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 ${html`<title>${title} · ${shopName}</title>`.text}${STYLE}
 <header>${html`<strong>${shopName}</strong>`.text}<nav>${MENU.join("")}</nav></header>
 <main>${
   html`<h1>${title}</h1>
-    <p>${text}</p>`.text
+    <p>${text}</p>
+    ${hasForm ? enquiryForm(enquiryAddress(publicUrl, businessId)) : ""}`.text
 }</main>
-${snippet}
+${embedSnippet(publicUrl, businessId)}
 </html>`;
 
 /** A small website, on an origin of its own, that carries the business's chat widget. */
@@ -45,7 +60,7 @@ export const startShop = async (app, businessId) => {
   const server = createServer((request, response) => {
     const page = PAGES.get(request.url.split("?")[0]);
     response.writeHead(page ? 200 : 404, { "content-type": "text/html; charset=utf-8" });
-    response.end(draw(name, page ?? NOT_FOUND, embedSnippet(app.config.publicUrl, businessId)));
+    response.end(draw(name, page ?? NOT_FOUND, app.config.publicUrl, businessId));
   });
   const allowed = await allowedOrigins(app, businessId);
   const listen = (port) => once(server.listen(port, HOST), "listening");

@@ -9,12 +9,15 @@ export const instant = z.iso
   .refine((text) => new Date(text).getUTCFullYear() < 3000, "That date is too far away.")
   .transform(toIso);
 
+// Any script, but none of the marks with which a mail header would read it as another address.
+const ADDRESS = /^(?!.*[<>(),;:[\]\\\p{Cc}])[^\s@"]{1,64}@[^\s@"]+$/u;
+
 export const email = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: "Enter a valid email address." }));
+  .pipe(z.email({ pattern: ADDRESS, error: "Enter a valid email address." }));
 
 export const words = (max, whenEmpty) =>
   z.string(whenEmpty).trim().min(1, whenEmpty).max(max, `Use at most ${max} characters.`);

@@ -13,12 +13,14 @@ export const findContactsByKeys = async (db, businessId, keys) => {
   return rows;
 };
 
+/** Anyone can type any address into a website, so such an address finds nobody. */
 export const findContactsByAddress = async (db, businessId, { phones, emails }) => {
   const columns = sql`id, name, named_by_team, phone, email, opted_out, created_at`;
   const { rows } = await sql`
     select ${columns} from contacts where business_id = ${businessId} and phone = any(${phones})
     union all
     select ${columns} from contacts where business_id = ${businessId} and email = any(${emails})
+      and email is distinct from typed_email
     order by created_at`.execute(db);
   return rows;
 };

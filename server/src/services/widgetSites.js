@@ -15,5 +15,7 @@ export const setAllowedOrigins = async (app, businessId, origins) => {
 
 export const requireAllowedOrigin = async (app, businessId, origin) => {
   if ((await allowedOrigins(app, businessId)).includes(origin)) return;
-  throw forbidden("This site may not show the chat. Allow it with `team-inbox widget --allow`.");
+  throw forbidden(
+    "This site may not write to the business. Allow it with `team-inbox widget --allow`.",
+  );
 };

@@ -1,4 +1,4 @@
-import { embedSnippet } from "../../channels/web/embed.js";
+import { embedSnippet, enquiryAddress } from "../../channels/web/embed.js";
 import { siteOrigin } from "../../channels/web/schemas.js";
 import { requireBusiness } from "../../services/team.js";
 import { allowedOrigins, setAllowedOrigins } from "../../services/widgetSites.js";
@@ -7,9 +7,10 @@ import { perform } from "../perform.js";
 
 const addOrigin = (text, origins = []) => [...origins, checkedBy(siteOrigin)(text)];
 
-const describe = ({ snippet, origins }) =>
+const describe = ({ snippet, formAction, origins }) =>
   [
     `Add this to every page of the website:\n${snippet}`,
+    `An enquiry form posts name, email, subject and message to:\n${formAction}`,
     origins.length > 0
       ? `Allowed sites:\n${origins.join("\n")}`
       : "No site may show the chat yet. Add one with --allow https://www.example.com",
@@ -21,7 +22,12 @@ export const operations = {
     const wanted = new Set([...(await allowedOrigins(app, businessId)), ...allow]);
     const origins = [...wanted].filter((origin) => !remove.includes(origin));
     if (allow.length + remove.length > 0) await setAllowedOrigins(app, businessId, origins);
-    return { snippet: embedSnippet(app.config.publicUrl, businessId), origins };
+    const { publicUrl } = app.config;
+    return {
+      snippet: embedSnippet(publicUrl, businessId),
+      formAction: enquiryAddress(publicUrl, businessId),
+      origins,
+    };
   },
 };
 

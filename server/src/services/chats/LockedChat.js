@@ -111,7 +111,11 @@ export class LockedChat {
       direction: "event",
       kind: "event",
       author: actor,
-      body: EVENT_WORDS[type]({ actor: actor?.displayName, target: target?.displayName }),
+      body: EVENT_WORDS[type]({
+        ...details,
+        actor: actor?.displayName,
+        target: target?.displayName,
+      }),
       details: { type, ...details },
     });
   }

@@ -11,5 +11,7 @@ export const EVENT_WORDS = {
   woke: () => "The snooze ended",
   replyLost: () => "Reopened because a reply was not delivered",
   assigneeAway: () => "Unassigned because its owner is away",
+  ticketOpened: ({ actor, subject }) => `${actor} opened a ticket: ${subject}`,
+  addressLeft: ({ email }) => `The visitor left the address ${email}, which is not verified`,
   memberLeft: ({ target }) => `Unassigned because ${target} left the team`,
 };
