@@ -1,9 +1,14 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { businessKey } from "../api/keys";
+import { Screen } from "../components/Screen";
+import { ListSkeleton } from "../components/Skeleton";
+import { showToast } from "../components/toast";
 import { openPlace } from "../hooks/places";
 import { useAccount } from "../hooks/useAccount";
 import { BusinessContext } from "../hooks/useBusiness";
 import { useMemberships } from "../hooks/useMemberships";
+import { useOnline } from "../hooks/useOnline";
+import { t } from "../i18n";
 
 // Without the counts, which would re-render every screen at each message.
 const steadyPart = ({
@@ -15,10 +20,36 @@ const steadyPart = ({
   timezone,
   currency,
   waitTargetMinutes,
+  channels,
+  channelProblems,
 }) => ({
   memberId: id,
   ...{ businessId, businessName, displayName, role, timezone, currency, waitTargetMinutes },
+  ...{ channels, channelProblems },
 });
+
+/** Leaves for the first of the person's businesses, once sure that this one is not theirs. */
+const useWayOut = (businessId, query) => {
+  const { data, refetch } = query;
+  const fallbackId = data?.fallbackId;
+  const online = useOnline();
+  const sure = Boolean(fallbackId) && (!online || (query.isFetchedAfterMount && !query.isFetching));
+  const lastShown = useRef(null);
+
+  useEffect(() => {
+    if (data?.memberId) lastShown.current = data;
+    // A business joined since the last start is not in the cached list yet.
+    else if (data?.fallbackId && !lastShown.current) refetch();
+  }, [data, refetch]);
+
+  useEffect(() => {
+    if (!sure) return;
+    if (lastShown.current?.businessId === businessId) {
+      showToast(t("switcher.lost", { business: lastShown.current.businessName }));
+    }
+    openPlace({ businessId: fallbackId });
+  }, [sure, businessId, fallbackId]);
+};
 
 /** Gives screens the business that their route names, or leaves if it is not the person's. */
 export const BusinessScope = ({ businessId, children }) => {
@@ -31,13 +62,7 @@ export const BusinessScope = ({ businessId, children }) => {
     [businessId],
   );
   const query = useMemberships(select);
-  const { fallbackId } = query.data;
-  // A business joined since the last start is not in the cached list yet.
-  const mustLeave = Boolean(fallbackId) && !query.isFetching;
-
-  useEffect(() => {
-    if (mustLeave) openPlace({ businessId: fallbackId });
-  }, [mustLeave, fallbackId]);
+  useWayOut(businessId, query);
 
   const business = useMemo(
     () => ({
@@ -49,5 +74,9 @@ export const BusinessScope = ({ businessId, children }) => {
   );
   return business.memberId ? (
     <BusinessContext.Provider value={business}>{children}</BusinessContext.Provider>
-  ) : null;
+  ) : (
+    <Screen>
+      <ListSkeleton />
+    </Screen>
+  );
 };

@@ -5,14 +5,20 @@ export const businessLost = createAction("businessLost");
 
 export const workspaceSlice = createSlice({
   name: "workspace",
-  initialState: { activeBusinessId: null },
-  reducers: { businessOpened: (state, { payload }) => ({ ...state, activeBusinessId: payload }) },
+  initialState: { activeBusinessId: null, businessIds: [] },
+  reducers: {
+    businessOpened: (state, { payload }) => ({ ...state, activeBusinessId: payload }),
+    businessesListed: (state, { payload }) => ({ ...state, businessIds: payload }),
+  },
   extraReducers: (builder) =>
     builder.addCase(businessLost, (state, { payload }) => {
       if (state.activeBusinessId === payload) state.activeBusinessId = null;
     }),
-  selectors: { selectActiveBusinessId: (state) => state.activeBusinessId },
+  selectors: {
+    selectActiveBusinessId: (state) => state.activeBusinessId,
+    selectBusinessIds: (state) => state.businessIds,
+  },
 });
 
-export const { businessOpened } = workspaceSlice.actions;
-export const { selectActiveBusinessId } = workspaceSlice.selectors;
+export const { businessOpened, businessesListed } = workspaceSlice.actions;
+export const { selectActiveBusinessId, selectBusinessIds } = workspaceSlice.selectors;

@@ -6,6 +6,7 @@ import { Text } from "../../components/Text";
 import { useAccount } from "../../hooks/useAccount";
 import { t } from "../../i18n";
 import { BusinessSection } from "./components/BusinessSection";
+import { NotificationsSection } from "./components/NotificationsSection";
 import { SignOutButton } from "./components/SignOutButton";
 import { ThemeSection } from "./components/ThemeSection";
 
@@ -19,6 +20,7 @@ export const SettingsScreen = () => {
         </Card>
         <ThemeSection />
         <BusinessSection />
+        <NotificationsSection />
         <SignOutButton />
         <Text variant="caption" tone="muted" className="text-center">
           {t("settings.about", {

@@ -1,72 +1,68 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { useWaited } from "../../components/ChatBadges";
 import { Icon } from "../../components/Icon";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
-import { openPlace } from "../../hooks/places";
 import { useBusiness } from "../../hooks/useBusiness";
 import { useMemberships } from "../../hooks/useMemberships";
 import { t } from "../../i18n";
 import { formatSpan } from "../../i18n/format";
-import { BusinessCard } from "./components/BusinessCard";
+import { BusinessList } from "./components/BusinessList";
+import { OthersButton } from "./components/OthersButton";
+import { useNextWindows } from "./hooks/useNextWindows";
+
+const Status = ({ membership }) => {
+  const waited = useWaited(membership?.oldestWaitingSince);
+  const broken = membership?.channelProblems[0]?.channel;
+  const wait =
+    waited === null
+      ? t("switcher.nothingWaiting")
+      : t("switcher.longestWait", { span: formatSpan(waited) });
+  return (
+    <Text variant="caption" tone={broken ? "danger" : "muted"} numberOfLines={1}>
+      {membership?.away && `${t("switcher.away")} · `}
+      {broken ? t("switcher.broken", { channel: t(`common.channels.${broken}`) }) : wait}
+    </Text>
+  );
+};
 
 /** The Inbox's title, which opens the switcher. `end` holds the Inbox's own controls. */
 export const BusinessHeader = ({ end }) => {
   const { businessId, businessName } = useBusiness();
-  const { data: memberships, refetch } = useMemberships();
+  const { data: memberships = [], refetch } = useMemberships();
+  useNextWindows(memberships, refetch);
   const [switching, setSwitching] = useState(false);
-  const waited = useWaited(
-    memberships.find((each) => each.businessId === businessId)?.oldestWaitingSince,
-  );
-
-  const openSwitcher = () => {
-    refetch();
-    setSwitching(true);
-  };
-  const switchTo = (membership) => {
-    setSwitching(false);
-    openPlace({ businessId: membership.businessId });
-  };
+  const open = () => setSwitching(true);
+  const close = useCallback(() => setSwitching(false), []);
+  const others = memberships.filter((each) => each.businessId !== businessId);
 
   return (
-    <>
-      <View className="flex-row items-center pr-2">
-        <Pressable
-          role="button"
-          accessibilityHint={t("switcher.open")}
-          onPress={openSwitcher}
-          className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70"
-        >
-          <Avatar name={businessName} size={40} square />
-          <View className="flex-1">
-            <View className="flex-row items-center gap-1.5">
-              <Text variant="title" numberOfLines={1} className="shrink">
-                {businessName}
-              </Text>
-              <Icon as={ChevronDown} tone="muted" />
-            </View>
-            <Text variant="caption" tone="muted">
-              {waited === null
-                ? t("switcher.nothingWaiting")
-                : t("switcher.longestWait", { span: formatSpan(waited) })}
+    <View className={`flex-row items-center ${end ? "pr-1" : "pr-4"}`}>
+      <Pressable
+        role="button"
+        accessibilityHint={t("switcher.open")}
+        onPress={open}
+        className="flex-1 flex-row items-center gap-2.5 py-3 pl-4 pr-1 active:opacity-70"
+      >
+        <Avatar name={businessName} size={40} square />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1">
+            <Text variant="title" numberOfLines={1} className="shrink">
+              {businessName}
             </Text>
+            <Icon as={ChevronDown} tone="muted" />
           </View>
-        </Pressable>
-        {end}
-      </View>
-      <Sheet open={switching} title={t("switcher.title")} onClose={() => setSwitching(false)}>
-        {memberships.map((membership) => (
-          <BusinessCard
-            key={membership.id}
-            membership={membership}
-            active={membership.businessId === businessId}
-            onPress={() => switchTo(membership)}
-          />
-        ))}
+          <Status membership={memberships.find((each) => each.businessId === businessId)} />
+        </View>
+      </Pressable>
+      {others.length > 0 && <OthersButton others={others} onPress={open} />}
+      {end}
+      <Sheet open={switching} title={t("switcher.title")} onClose={close}>
+        <BusinessList memberships={memberships} onLeave={close} />
       </Sheet>
-    </>
+    </View>
   );
 };
