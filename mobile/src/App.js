@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
+import { CrashBoundary } from "./components/CrashBoundary";
 import { ToastHost } from "./components/toast";
 import { RootNavigator } from "./navigation/RootNavigator";
 import {
@@ -19,7 +20,9 @@ SplashScreen.preventAutoHideAsync();
 
 const ThemedApp = () => (
   <ThemeProvider choice={useDeviceSelector(selectTheme)}>
-    <RootNavigator />
+    <CrashBoundary>
+      <RootNavigator />
+    </CrashBoundary>
     <ToastHost />
   </ThemeProvider>
 );

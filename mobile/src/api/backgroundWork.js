@@ -1,4 +1,5 @@
 import { catchUp, stayConnected } from "./connection";
+import { followCrashSettings } from "./crashReports";
 import { syncInbox } from "./inbox/sync";
 import { syncMemberships } from "./memberships";
 import { runOutbox } from "./outbox/run";
@@ -14,5 +15,6 @@ export const BACKGROUND_WORK = [
   syncInbox,
   syncThreads,
   runOutbox,
+  followCrashSettings,
   stayConnected,
 ];

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { MEMBERSHIPS_KEY } from "../api/keys";
-import { navigationRef, openPendingPlace } from "../hooks/places";
+import { CrashBoundary } from "../components/CrashBoundary";
+import { navigationRef, openPendingPlace, openPlace } from "../hooks/places";
 import { useAccount } from "../hooks/useAccount";
 import { ConversationScreen } from "../screens/conversation/ConversationScreen";
 import { selectActiveBusinessId } from "../store/workspace";
@@ -14,7 +15,9 @@ import { Tabs } from "./Tabs";
 const Stack = createNativeStackNavigator();
 
 const inItsBusiness = ({ route, children }) => (
-  <BusinessScope businessId={route.params.businessId}>{children}</BusinessScope>
+  <CrashBoundary onBack={() => openPlace({ businessId: route.params.businessId })}>
+    <BusinessScope businessId={route.params.businessId}>{children}</BusinessScope>
+  </CrashBoundary>
 );
 
 const lastUsedBusiness = ({ store, queryClient }) =>

@@ -27,5 +27,6 @@ export default {
     title: "Something went wrong",
     hint: "Your drafts and unsent messages are safe.",
     back: "Back to the Inbox",
+    restart: "Restart the app",
   },
 };

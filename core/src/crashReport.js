@@ -1,0 +1,26 @@
+// An error's words can quote a customer, so a report is rebuilt from the parts that cannot.
+
+// Sentry reads each line of an error's words as a possible frame. Real ones are in our bundles.
+const BUNDLE = /(-[0-9a-f]{32}\.js|\.(js)?bundle)$/;
+
+const isOurs = ({ filename, lineno }) => BUNDLE.test(filename) && lineno !== undefined;
+
+const withoutWords = ({ type, mechanism, stacktrace }) => ({
+  type: /^\w+$/.test(type) ? type : "Error",
+  mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  stacktrace: { frames: stacktrace?.frames?.filter(isOurs) ?? [] },
+});
+
+const KEPT = [
+  ...["event_id", "timestamp", "level", "platform", "sdk", "debug_meta"],
+  ...["release", "dist", "environment", "tags"],
+];
+
+/** What may leave the device of a Sentry event: the kind of error, where it arose, the release. */
+export const toCrashReport = (event) =>
+  event.exception?.values
+    ? {
+        ...Object.fromEntries(KEPT.map((field) => [field, event[field]])),
+        exception: { values: event.exception.values.map(withoutWords) },
+      }
+    : null;
