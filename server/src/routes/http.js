@@ -4,7 +4,7 @@ import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import Fastify, { LogController } from "fastify";
-import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 import { LIMITS } from "#core/limits";
 import { notFound } from "#core/refusal";
 import { id } from "#core/schemas/common";
@@ -12,6 +12,7 @@ import { storableDeep } from "#core/text";
 import { importFolder } from "../platform/modules.js";
 import { readAccessToken, requireMember, requireUser } from "../services/access.js";
 import { answerError } from "./errors.js";
+import { OPENAPI } from "./openapi.js";
 
 const SECURITY_HEADERS = {
   // HTTPS is the proxy's job, and a plain-HTTP trial must work.
@@ -101,13 +102,7 @@ export const createHttpServer = async (app) => {
 
   await http.register(helmet, SECURITY_HEADERS);
   await http.register(rateLimit, { global: false });
-  await http.register(swagger, {
-    openapi: {
-      info: { title: "Team Inbox", version: "1" },
-      components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer" } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await http.register(swagger, OPENAPI);
   await http.register(routesIn(app, "public"));
   await http.register(apiRoutes(app), { prefix: "/api/v1" });
   return http;
