@@ -69,10 +69,14 @@ export const claimAttachments = async (tx, conversation, wanted) => {
   });
 };
 
-export const removeUnclaimedFiles = async (app) => {
-  const olderThan = toIso(app.clock.now() - UNCLAIMED_FILE_MS);
-  for (const { id } of await stored.listUnclaimedFiles(app.db, olderThan)) {
+export const discardFiles = async (app, files) => {
+  for (const { id } of files) {
     await app.files.remove(id);
     await stored.deleteFile(app.db, id);
   }
+};
+
+export const removeUnclaimedFiles = async (app) => {
+  const olderThan = toIso(app.clock.now() - UNCLAIMED_FILE_MS);
+  await discardFiles(app, await stored.listUnclaimedFiles(app.db, olderThan));
 };

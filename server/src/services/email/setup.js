@@ -1,0 +1,61 @@
+import { createReadStream } from "node:fs";
+import fs from "node:fs/promises";
+import { badInput } from "#core/refusal";
+import { imapClient, isPasswordRefusal, smtpTransport } from "../../channels/email/servers.js";
+import { startMailbox } from "../../repositories/mailboxes.js";
+import { findConnection, saveConnection } from "../connections.js";
+import { requireBusiness } from "../team.js";
+import { receiveEmail } from "./receive.js";
+
+const refusedBy = (server) => (error) => {
+  throw badInput(
+    isPasswordRefusal(error)
+      ? `${server} refused the user name or password.`
+      : `${server} cannot be used: ${error.responseText ?? (error.message || error.code)}`,
+  );
+};
+
+const inboxPosition = async (connection) => {
+  const client = imapClient(connection);
+  try {
+    await client.connect();
+    const { uidValidity, uidNext } = await client.mailboxOpen("INBOX", { readOnly: true });
+    return { uidValidity: String(uidValidity), lastUid: uidNext - 1 };
+  } finally {
+    client.close();
+  }
+};
+
+/** Signs in to both servers, and gives the position after the newest email. */
+export const checkMailbox = async (connection) => {
+  const { imap, smtp } = connection.settings;
+  const position = await inboxPosition(connection).catch(refusedBy(imap));
+  await smtpTransport(connection).verify().catch(refusedBy(smtp));
+  return position;
+};
+
+/** A new mailbox is read from now on. The same one again, as for a new password, misses nothing. */
+export const connectMailbox = async (app, { businessId, password, ...settings }) => {
+  await requireBusiness(app.db, businessId);
+  const connection = { settings, secrets: { password } };
+  const position = await checkMailbox(connection);
+  const earlier = await findConnection(app, businessId, "email");
+  const externalId = settings.address;
+  await saveConnection(app, { ...connection, businessId, channel: "email", externalId });
+  await startMailbox(app.db, businessId, position, { resume: earlier?.externalId === externalId });
+  return { id: businessId, address: settings.address };
+};
+
+export const importEmails = async (app, { businessId, files }) => {
+  await requireBusiness(app.db, businessId);
+  for (const file of files) {
+    const found = await fs.stat(file).catch(() => null);
+    if (!found?.isFile()) throw badInput(`${file} is not a file. Nothing was imported.`);
+  }
+  const items = [];
+  for (const file of files) {
+    const outcome = await receiveEmail(app, businessId, createReadStream(file), `the file ${file}`);
+    items.push({ file, outcome });
+  }
+  return { items };
+};
