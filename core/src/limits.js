@@ -8,6 +8,8 @@ export const LIMITS = {
   messageText: 4096,
   emailText: 100_000,
   handOverNote: 500,
+  ticketSubject: 200,
+  visitorName: 100,
   attachmentsPerMessage: 10,
   linkButtons: { whatsapp: 1, web: 3, email: 3 },
   linkButtonLabel: 20,

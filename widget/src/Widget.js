@@ -1,89 +1,86 @@
-import { h } from "preact";
+import { Fragment, h } from "preact";
 import { useLayoutEffect, useRef } from "preact/hooks";
-import { LIMITS } from "#core/limits";
+import { Composer } from "./Composer.js";
+import { Form, FORMS } from "./Form.js";
+import { IconButton } from "./IconButton.js";
 import { Thread } from "./Thread.js";
 
-const ICONS = {
-  chat: "M4 5h16v11H10l-4 4v-4H4z",
-  close: "M6 6l12 12M18 6L6 18",
-  send: "M12 19V5M6 11l6-6 6 6",
-};
+// The website's own keyboard shortcuts must not fire while someone types here.
+const keepInside = (event) => event.stopPropagation();
 
-const icon = (name) =>
-  h("svg", { viewBox: "0 0 24 24", "aria-hidden": true }, h("path", { d: ICONS[name] }));
-
-const Composer = ({ draft, chat, focusRef }) => {
-  const send = (event) => {
-    event.preventDefault();
-    chat.sendDraft();
-    focusRef.current.focus();
-  };
+const Chat = (props) => {
+  const { messages, leftEmail, offline, notice, chat } = props;
   return h(
-    "form",
-    { onSubmit: send },
-    h("textarea", {
-      ref: focusRef,
-      "aria-label": "Message",
-      placeholder: "Write a message",
-      rows: 1,
-      maxLength: LIMITS.messageText,
-      value: draft,
-      onInput: (event) => chat.setDraft(event.target.value),
-      onKeyDown: (event) => {
-        if (event.key === "Enter" && !event.shiftKey && !event.isComposing) send(event);
-      },
-    }),
-    h("button", { "aria-label": "Send", disabled: !draft.trim() }, icon("send")),
+    Fragment,
+    null,
+    h(Thread, props),
+    h("p", { class: "status", role: "status" }, offline ? "Reconnecting…" : notice),
+    messages.length > 0 &&
+      !leftEmail &&
+      h("button", { class: "link", onClick: () => chat.setForm("details") }, FORMS.details.title),
+    h(Composer, props),
   );
 };
 
-const Panel = ({ businessName, messages, outbox, offline, draft, chat, focusRef }) => {
+const Panel = (props) => {
+  const { businessName, form, chat } = props;
   const close = () => chat.setOpen(false);
   const onKeyDown = (event) => {
-    // The website's own keyboard shortcuts must not fire while someone types here.
-    event.stopPropagation();
+    keepInside(event);
     if (event.key === "Escape") close();
   };
   return h(
     "div",
-    { class: "panel", role: "dialog", "aria-label": `Chat with ${businessName}`, onKeyDown },
+    {
+      class: "panel",
+      role: "dialog",
+      "aria-label": `Chat with ${businessName}`,
+      onKeyDown,
+      onKeyUp: keepInside,
+      onKeyPress: keepInside,
+    },
     h(
       "div",
       { class: "top" },
-      h("h2", null, businessName),
-      h("button", { "aria-label": "Close chat", onClick: close }, icon("close")),
+      form &&
+        h(IconButton, { icon: "back", label: "Back to chat", onClick: () => chat.setForm(null) }),
+      h("h2", null, form ? FORMS[form].title : businessName),
+      !form &&
+        h(IconButton, {
+          icon: "mail",
+          label: FORMS.enquiries.title,
+          onClick: () => chat.setForm("enquiries"),
+        }),
+      h(IconButton, { icon: "close", label: "Close chat", onClick: close }),
     ),
-    h(Thread, { messages: [...messages, ...outbox] }),
-    offline && h("p", { class: "hint", role: "status" }, "Reconnecting…"),
-    h(Composer, { draft, chat, focusRef }),
+    h(form ? Form : Chat, props),
   );
 };
 
 const Launcher = ({ messages, readSeq, chat, focusRef }) => {
   const unread = messages.filter(({ direction, seq }) => direction === "out" && seq > readSeq);
   return h(
-    "button",
+    IconButton,
     {
       ref: focusRef,
-      class: "launcher",
-      "aria-label": "Open chat",
+      icon: "chat",
+      label: "Open chat",
+      class: "round filled launcher",
       "aria-description": unread.length > 0 ? `${unread.length} unread` : undefined,
       onClick: () => chat.setOpen(true),
     },
-    icon("chat"),
     unread.length > 0 && h("span", { class: "badge" }, unread.length),
   );
 };
 
 export const Widget = (props) => {
-  const [field, launcher, wasOpen] = [useRef(), useRef(), useRef(props.open)];
-  // Focus follows the visitor's opening and closing, and is never taken when a page loads.
+  const view = props.open && (props.form ?? "chat");
+  const [focusRef, lastView] = [useRef(), useRef(view)];
+  // Focus follows where the visitor goes, and is never taken when a page loads.
   useLayoutEffect(() => {
-    if (wasOpen.current !== props.open) (props.open ? field : launcher).current?.focus();
-    wasOpen.current = props.open;
-  }, [props.open]);
+    if (lastView.current !== view) focusRef.current?.focus();
+    lastView.current = view;
+  }, [view]);
   if (!props.businessName) return null;
-  return props.open
-    ? h(Panel, { ...props, focusRef: field })
-    : h(Launcher, { ...props, focusRef: launcher });
+  return h(props.open ? Panel : Launcher, { ...props, focusRef });
 };

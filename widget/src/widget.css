@@ -5,6 +5,7 @@
   --ink: #0b1420;
   --muted: #55657a;
   --danger: #be2334;
+  --link: #06697f;
   --accent: #17cbe8;
   --on-accent: #020406;
 }
@@ -15,6 +16,7 @@
     --ink: #f8fafc;
     --muted: #a3b1c4;
     --danger: #ff5d6e;
+    --link: #17cbe8;
   }
 }
 * {
@@ -34,19 +36,34 @@ svg {
   stroke-linejoin: round;
 }
 button {
-  display: grid;
   flex: none;
-  place-items: center;
-  width: 44px;
-  height: 44px;
-  padding: 0;
+  min-height: 44px;
+  padding: 0 14px;
   border: 0;
-  border-radius: 50%;
-  background: var(--accent);
-  color: var(--on-accent);
+  border-radius: 22px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-weight: 600;
   cursor: pointer;
 }
+.round {
+  display: grid;
+  place-items: center;
+  width: 44px;
+  padding: 0;
+  border-radius: 50%;
+}
+.filled {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+.link {
+  color: var(--link);
+  font-size: 14px;
+}
 button:active,
+[aria-busy="true"],
 button:disabled {
   opacity: 0.55;
 }
@@ -87,41 +104,51 @@ button:disabled {
   border-radius: 20px;
   background: var(--ground);
   color: var(--ink);
+  color-scheme: light dark;
 }
 .top,
-form {
+.composer {
   display: flex;
   align-items: center;
-  gap: 8px;
-  padding: 10px 10px 10px 16px;
+  gap: 4px;
+  padding: 8px;
 }
 .top {
   border-bottom: 1px solid var(--raised);
 }
-.top button {
-  background: none;
-  color: inherit;
-}
 h2 {
   flex: 1;
+  padding-left: 8px;
   overflow: hidden;
   font-size: 17px;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-.thread {
+.thread,
+.fields {
   display: flex;
   flex: 1;
   flex-direction: column;
   gap: 10px;
   padding: 16px;
   overflow-y: auto;
+  overflow-anchor: none;
   overscroll-behavior: contain;
 }
-.hint {
+.hint,
+.status {
   margin: auto;
-  color: var(--muted);
+  padding: 0 16px;
+  overflow-wrap: anywhere;
   text-align: center;
+}
+.status,
+label {
+  font-size: 14px;
+}
+.hint,
+.muted {
+  color: var(--muted);
 }
 .message {
   display: grid;
@@ -147,25 +174,45 @@ h2 {
   background: var(--accent);
   color: var(--on-accent);
 }
+.message .photo {
+  padding: 0;
+  overflow: hidden;
+}
+/* A fixed box, so that the thread does not jump as photos load. */
+img {
+  display: block;
+  width: 200px;
+  height: 150px;
+  object-fit: cover;
+}
 small {
-  color: var(--muted);
   font-size: 12px;
 }
 .problem {
   color: var(--danger);
 }
+label {
+  display: grid;
+  gap: 4px;
+}
+input,
 textarea {
-  flex: 1;
   min-width: 0;
   min-height: 44px;
-  max-height: 120px;
   padding: 10px 14px;
   border: 1px solid var(--muted);
-  border-radius: 22px;
+  border-radius: 14px;
   background: none;
   color: inherit;
   font: inherit;
+  font-size: 16px;
   resize: none;
+}
+.composer textarea {
+  flex: 1;
+  max-height: 120px;
+  margin-right: 4px;
+  border-radius: 22px;
   field-sizing: content;
 }
 ::placeholder {

@@ -2,8 +2,6 @@ import * as z from "zod";
 import { LIMITS } from "../limits.js";
 import { id, paging, words } from "./common.js";
 
-const LONGEST_SUBJECT = 200;
-
 export const TICKET_STATUSES = ["open", "resolved"];
 
 /** For text that may end up in a mail header, where a line break would start another header. */
@@ -13,7 +11,7 @@ export const oneLine = (schema) =>
     .transform((text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim())
     .pipe(schema);
 
-export const ticketSubject = oneLine(words(LONGEST_SUBJECT, "Give the ticket a subject."));
+export const ticketSubject = oneLine(words(LIMITS.ticketSubject, "Give the ticket a subject."));
 
 export const ticketFields = z.object({
   subject: ticketSubject,

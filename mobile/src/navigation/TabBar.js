@@ -1,11 +1,12 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import Settings from "lucide-react-native/icons/settings";
+import Tickets from "lucide-react-native/icons/ticket";
 import { Pressable, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { t } from "../i18n";
 
-const ICONS = { Inbox, Settings };
+const ICONS = { Inbox, Tickets, Settings };
 
 export const TabBar = ({ state, navigation, insets }) => {
   return (

@@ -7,6 +7,7 @@ import { InboxRoute } from "./InboxRoute";
 import { SettingsStack } from "./SettingsStack";
 import { NO_HEADER } from "./stacks";
 import { TabBar } from "./TabBar";
+import { TicketsStack } from "./TicketsStack";
 
 const Tab = createBottomTabNavigator();
 
@@ -19,6 +20,7 @@ export const Tabs = () => {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
       <Tab.Screen name="Inbox" component={InboxRoute} />
+      <Tab.Screen name="Tickets" component={TicketsStack} />
       <Tab.Screen name="Settings" component={SettingsStack} />
     </Tab.Navigator>
   );

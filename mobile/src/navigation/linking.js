@@ -2,10 +2,14 @@ import { getStateFromPath } from "@react-navigation/native";
 import * as Linking from "expo-linking";
 import { routesTo } from "../hooks/places";
 import { settingsLinks } from "./SettingsStack";
+import { ticketsLinks } from "./TicketsStack";
 
 const config = {
   screens: {
-    Tabs: { path: "b/:businessId", screens: { Inbox: "inbox", Settings: settingsLinks } },
+    Tabs: {
+      path: "b/:businessId",
+      screens: { Inbox: "inbox", Tickets: ticketsLinks, Settings: settingsLinks },
+    },
     Conversation: "b/:businessId/chat/:conversationId",
   },
 };

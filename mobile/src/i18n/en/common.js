@@ -29,5 +29,5 @@ export default {
   span: { minutes: "{{amount}} m", hours: "{{amount}} h", days: "{{amount}} d" },
   roles: { admin: "Admin", agent: "Agent" },
   channels: { whatsapp: "WhatsApp", web: "Web", email: "Email" },
-  tabs: { Inbox: "Inbox", Settings: "Settings" },
+  tabs: { Inbox: "Inbox", Tickets: "Tickets", Settings: "Settings" },
 };

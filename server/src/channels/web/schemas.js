@@ -5,7 +5,6 @@ import { oneLine, ticketSubject } from "#core/schemas/tickets";
 import { shorten } from "#core/text";
 
 const LONGEST_TITLE = 200;
-const LONGEST_NAME = 100;
 const SUBJECT_WHEN_EMPTY = "Website enquiry";
 
 const token = z.string().max(200);
@@ -13,7 +12,7 @@ const token = z.string().max(200);
 const clientId = z.string().regex(/^[\w-]{8,64}$/, "Not a valid client id.");
 
 const name = oneLine(
-  z.string().max(LONGEST_NAME, `Use at most ${LONGEST_NAME} characters.`),
+  z.string().max(LIMITS.visitorName, `Use at most ${LIMITS.visitorName} characters.`),
 ).optional();
 
 export const siteOrigin = webLink.transform((link) => new URL(link).origin);

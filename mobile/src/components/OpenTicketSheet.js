@@ -1,0 +1,21 @@
+import { lazy, Suspense, useState } from "react";
+import { t } from "../i18n";
+import { Sheet } from "./Sheet";
+import { ListSkeleton } from "./Skeleton";
+
+// The form brings zod, which the first download does without.
+const OpenTicketForm = lazy(async () => ({
+  default: (await import("./OpenTicketForm")).OpenTicketForm,
+}));
+
+/** While this stays mounted, a sheet that is swiped away keeps what was typed in it. */
+export const OpenTicketSheet = ({ open, conversation, onClose }) => {
+  const [drafts] = useState(() => new Map());
+  return (
+    <Sheet open={open} title={t("tickets.openTicket")} onClose={onClose}>
+      <Suspense fallback={<ListSkeleton rows={3} />}>
+        <OpenTicketForm conversation={conversation} drafts={drafts} onOpened={onClose} />
+      </Suspense>
+    </Sheet>
+  );
+};

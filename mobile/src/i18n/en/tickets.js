@@ -1,0 +1,26 @@
+export default {
+  title: "Tickets",
+  status: "Status",
+  statuses: { open: "Open", resolved: "Resolved" },
+  sources: { web_form: "Website enquiry", support: "Support ticket" },
+  empty: {
+    open: {
+      title: "No open tickets",
+      hint: "Website enquiries arrive here. To open a ticket, use a conversation's actions.",
+    },
+    resolved: { title: "Nothing resolved yet", hint: "Tickets that you resolve are kept here." },
+  },
+  ticket: "Ticket",
+  openedAt: "{{day}}, {{time}}",
+  unverified: "{{address}} · typed on the website, not verified",
+  viewConversation: "View conversation",
+  resolve: "Resolve",
+  reopen: "Reopen",
+  changed: { resolve: "Ticket resolved", reopen: "Ticket reopened" },
+  openTicket: "Open ticket",
+  about: "About {{name}}",
+  subject: "Subject",
+  details: "Details",
+  detailsHint: "Optional. Only your team sees this.",
+  opened: "Ticket opened",
+};

@@ -1,0 +1,2 @@
+export { TicketScreen } from "./TicketScreen";
+export { TicketsScreen } from "./TicketsScreen";
