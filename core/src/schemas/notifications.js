@@ -1,7 +1,8 @@
 import * as z from "zod";
+import { LIMITS } from "../limits.js";
 import { NOTIFYING_CHANNELS, QUIET_DAY_MODES, SCOPES } from "../notifications/settings.js";
 import { isTimeZone } from "../zones.js";
-import { instant } from "./common.js";
+import { id, instant } from "./common.js";
 
 const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Give a time such as 07:30.");
 
@@ -37,3 +38,18 @@ export const notificationChanges = z
     quietHours,
   })
   .partial();
+
+const base64url = (length) =>
+  z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), "Not a key of a push subscription.");
+
+/** A browser's `PushSubscription`, as JSON. */
+export const deviceBody = z.object({
+  endpoint: z
+    .url({ protocol: /^https$/, normalize: true, error: "A push address starts with https://." })
+    .max(2000),
+  keys: z.object({ p256dh: base64url(87), auth: base64url(22) }),
+});
+
+export const notifiedChatsBody = z.object({ ids: z.array(id).max(LIMITS.pageSize) });
+
+export const missedQuery = z.object({ since: instant });

@@ -1,6 +1,6 @@
 /** What one part of the server tells the others, on every instance. */
 export const TOPICS = {
-  /** `[{ room, event, payload }]`: socket events for the app. */
+  /** `[{ room, event, payload }]`: socket events for the app. `room` may be a list. */
   emit: "emit",
   /** `[businessId]`: conversations of these businesses changed. */
   inboxChanged: "inboxChanged",
@@ -10,6 +10,8 @@ export const TOPICS = {
   memberChanged: "memberChanged",
   /** `{ businessId, channel }`: a channel connection changed. */
   connectionChanged: "connectionChanged",
+  /** `[businessId]`: a member of these turned Web Push on or off on a device. */
+  devicesChanged: "devicesChanged",
   /** `[sessionId]` */
   sessionsEnded: "sessionsEnded",
   presence: "presence",

@@ -34,8 +34,11 @@ export const createJobs = ({ pool, embedded }, log) => {
       ),
     /** Call after the commit, to spare the jobs the polling interval. */
     wake: (name) => workerIds.has(name) && boss.notifyWorker(workerIds.get(name)),
-    work: async (name, options, handler) =>
-      workerIds.set(name, await boss.work(name, options, handler)),
+    /** Gives a function that stops the workers, once the jobs in hand are done. */
+    work: async (name, options, handler) => {
+      workerIds.set(name, await boss.work(name, options, handler));
+      return () => boss.offWork(name);
+    },
     stop: () => boss.stop({ close: false, timeout: 10_000 }),
   };
 };

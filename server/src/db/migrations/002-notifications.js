@@ -9,22 +9,22 @@ export const up = (db) =>
 
     create table devices (
       session_id uuid primary key references sessions on delete cascade,
-      token text not null unique,
-      web_push_keys jsonb,
+      endpoint text not null unique,
+      keys jsonb not null,
       registered_at timestamptz(3) not null
     );
 
     -- No foreign keys: checking them would queue behind the locks that ingest holds.
     create table notification_decisions (
       member_id uuid not null,
-      subject text not null,
+      tag text not null,
       conversation_id uuid,
-      kind text not null,
+      notice jsonb not null,
       reason text not null,
       notify boolean not null,
       push_outcome text,
       decided_at timestamptz(3) not null,
-      primary key (member_id, subject)
+      primary key (member_id, tag)
     ) with (fillfactor = 70);
 
     create table window_warnings (
