@@ -1,7 +1,7 @@
 /** A send that failed, in words for the agent. `retryable` promises that nothing went out. */
 export class DeliveryError extends Error {
-  constructor(message, { code, retryable = false, retryAfterMs, brokenChannel }) {
+  constructor(message, { code, retryable = false, backOffFactor, brokenChannel }) {
     super(message);
-    Object.assign(this, { code, retryable, retryAfterMs, brokenChannel });
+    Object.assign(this, { code, retryable, backOffFactor, brokenChannel });
   }
 }

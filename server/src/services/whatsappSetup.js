@@ -1,7 +1,9 @@
+import { Refusal } from "#core/refusal";
 import { DeliveryError } from "../channels/DeliveryError.js";
 import { cloudApi } from "../channels/whatsapp/client.js";
 import { saveConnection } from "./connections.js";
 import { changeBusiness } from "./team.js";
+import { pullTemplates } from "./templates/sync.js";
 
 export const WEBHOOK_PATH = "/webhooks/whatsapp";
 
@@ -9,16 +11,16 @@ export const WEBHOOK_PATH = "/webhooks/whatsapp";
 export const verifyTokenOf = (app) => app.secrets.sign("whatsapp handshake", WEBHOOK_PATH);
 
 /** Why the platform did not confirm the connection, or null. */
-const confirm = async (api) => {
+const confirm = async (app, connection) => {
+  const api = cloudApi(app.config.whatsappApiUrl, connection);
   try {
     await api.readNumber();
     await api.subscribe();
+    await pullTemplates(app, connection.businessId);
     return null;
   } catch (error) {
-    if (!(error instanceof DeliveryError)) throw error;
-    // The other failures are worded for a message that did not go out.
-    const fitsHere = error.brokenChannel || error.retryable;
-    return fitsHere ? error.message : `The check failed with the code ${error.code}.`;
+    if (error instanceof DeliveryError || error instanceof Refusal) return error.message;
+    throw error;
   }
 };
 
@@ -34,7 +36,7 @@ export const connectWhatsapp = async (app, input) => {
   };
   await saveConnection(app, connection);
   await changeBusiness(app, businessId, { channelNumber: number });
-  const problem = await confirm(cloudApi(app.config.whatsappApiUrl, connection));
+  const problem = await confirm(app, connection);
   return {
     id: phoneNumberId,
     number,

@@ -1,9 +1,13 @@
 import { badInput } from "#core/refusal";
+import { storableDeep } from "#core/text";
 import { readUpdates } from "../channels/whatsapp/inbound.js";
 import { isSignedWith } from "../channels/whatsapp/signature.js";
-import { ingest } from "./chats/ingest.js";
+import { amendMessages } from "./chats/amendments.js";
+import { ingestWithQuotes } from "./chats/quotes.js";
 import { reportStatuses } from "./chats/statuses.js";
-import { listConnections } from "./connections.js";
+import { listConnections, markChannel } from "./connections.js";
+import { applyTemplateEvents } from "./templates/sync.js";
+import { applyPreferences, moveCustomers } from "./whatsappCustomers.js";
 
 const parse = (bytes) => {
   try {
@@ -14,10 +18,20 @@ const parse = (bytes) => {
 };
 
 const store = async (app, { businessId }, updates) => {
-  const all = (part) => updates.flatMap((update) => update[part]);
-  await ingest(app, businessId, all("arrivals"));
+  const all = (part) => updates.flatMap((update) => update[part] ?? []);
+  // Moves come first, so that a message from a new number finds its contact.
+  await moveCustomers(app, businessId, all("moves"));
+  await ingestWithQuotes(app, businessId, all("arrivals"));
+  await amendMessages(app, businessId, all("amendments"));
   await reportStatuses(app, businessId, all("reports"));
+  await applyPreferences(app, businessId, all("preferences"));
+  await applyTemplateEvents(app, businessId, all("templateEvents"));
+  const problem = all("problems").at(-1);
+  if (problem !== undefined) await markChannel(app, businessId, "whatsapp", storableDeep(problem));
 };
+
+const concerns = ({ externalId, settings }, { phoneNumberId, accountId }) =>
+  phoneNumberId ? phoneNumberId === externalId : accountId === settings.accountId;
 
 /** Stores what the signature vouches for, and is false if that is none of the numbers named. */
 export const receiveWebhook = async (app, bytes, signature) => {
@@ -27,8 +41,7 @@ export const receiveWebhook = async (app, bytes, signature) => {
   if (!signer) return false;
 
   const updates = readUpdates(parse(bytes));
-  const updatesFor = ({ externalId }) =>
-    updates.filter(({ phoneNumberId }) => phoneNumberId === externalId);
+  const updatesFor = (connection) => updates.filter((update) => concerns(connection, update));
   const named = connections.filter((connection) => updatesFor(connection).length > 0);
   const vouchedFor = named.filter(({ secrets }) => secrets.appSecret === signer);
   await Promise.all(vouchedFor.map((connection) => store(app, connection, updatesFor(connection))));

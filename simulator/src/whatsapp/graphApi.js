@@ -1,64 +1,78 @@
-import * as z from "zod";
+import multipart from "@fastify/multipart";
+import { GraphError, validated } from "./graphError.js";
+import { acceptUpload, messageSend, readReceipt } from "./sendRules.js";
 
-const textSend = z
-  .strictObject({
-    messaging_product: z.literal("whatsapp"),
-    recipient_type: z.literal("individual").optional(),
-    // Without the plus, Meta may add the business's own country code.
-    to: z
-      .string()
-      .regex(/^\+\d{5,20}$/)
-      .optional(),
-    recipient: z
-      .string()
-      .regex(/^[A-Z]{2}\.[A-Za-z\d]{1,128}$/)
-      .optional(),
-    type: z.literal("text"),
-    text: z.strictObject({
-      body: z.string().min(1).max(4096),
-      preview_url: z.boolean().optional(),
-    }),
-    biz_opaque_callback_data: z.string().max(512).optional(),
-  })
-  .refine(({ to, recipient }) => to || recipient, "The parameter to is required.");
+const LARGEST_UPLOAD_BYTES = 101 * 1024 * 1024;
 
-const refuse = (reply, code, details) =>
-  reply.code(code === 190 ? 401 : 400).send({
-    error: {
-      message: `(#${code}) ${details}`,
-      type: "OAuthException",
-      code,
-      error_data: { details },
-    },
-  });
+const requireMedia = (line, id) => {
+  if (!line.media.has(id)) throw new GraphError(100, "No such object for this token.");
+  return line.media.get(id);
+};
 
 /** The part of the Cloud API that the server calls. */
 export const graphApi = (lines) => async (http) => {
+  await http.register(multipart, { limits: { fileSize: LARGEST_UPLOAD_BYTES } });
+  const addressOf = (request, path) => `http://${request.host}${http.prefix}/${path}`;
+
+  http.setErrorHandler((error, _, reply) => {
+    if (!(error instanceof GraphError)) throw error;
+    return reply.code(error.status).send(error.body);
+  });
   http.decorateRequest("line", null);
-  http.addHook("onRequest", async (request, reply) => {
+  http.addHook("onRequest", async (request) => {
     const { params, headers } = request;
-    request.line = lines.find(({ token }) => headers.authorization === `Bearer ${token}`);
-    if (!request.line) return refuse(reply, 190, "The access token is not valid.");
-    const [field, id] = Object.entries(params)[0];
-    if (request.line[field] !== id) return refuse(reply, 100, "No such object for this token.");
+    const line = lines.find(({ token }) => headers.authorization === `Bearer ${token}`);
+    if (!line) throw new GraphError(190, "The access token is not valid.");
+    if (["accountId", "phoneNumberId"].some((id) => params[id] && params[id] !== line[id])) {
+      throw new GraphError(100, "No such object for this token.");
+    }
+    request.line = line;
   });
 
-  http.get("/:phoneNumberId", async ({ line }) => ({
-    id: line.phoneNumberId,
-    display_phone_number: line.number,
-    verified_name: line.name,
+  http.get("/:id", async (request) => {
+    const { line, params } = request;
+    const { id } = params;
+    if (id === line.phoneNumberId) {
+      return { id, display_phone_number: line.number, verified_name: line.name };
+    }
+    const { mime, bytes, url = addressOf(request, `${id}/bytes`) } = requireMedia(line, id);
+    return { id, url, mime_type: mime, file_size: bytes.length };
+  });
+
+  http.get("/:id/bytes", async ({ line, params }, reply) => {
+    const media = requireMedia(line, params.id);
+    if (media.failingDownloads-- > 0) return reply.code(404).send();
+    return reply.type(media.mime).send(media.bytes);
+  });
+
+  http.post("/:phoneNumberId/media", async (request) => {
+    const upload = await request.file();
+    const bytes = await upload.toBuffer();
+    if (upload.fields.messaging_product?.value !== "whatsapp") {
+      throw new GraphError(100, "The parameter messaging_product is required.");
+    }
+    const mime = upload.mimetype;
+    return { id: request.line.keepMedia({ mime, bytes, type: acceptUpload(mime, bytes.length) }) };
+  });
+
+  http.post("/:phoneNumberId/messages", async ({ line, body }) =>
+    body?.status
+      ? line.markRead(validated(readReceipt, body).message_id)
+      : line.accept(validated(messageSend, body)),
+  );
+
+  http.post("/:accountId/subscribed_apps", async ({ line }) => {
+    line.subscribed = true;
+    return { success: true };
+  });
+  http.get("/:accountId/subscribed_apps", async ({ line }) => ({
+    data: line.subscribed ? [{ whatsapp_business_api_data: { name: "Team Inbox" } }] : [],
   }));
 
-  http.post("/:accountId/subscribed_apps", async () => ({ success: true }));
-
-  http.post("/:phoneNumberId/messages", async ({ line, body }, reply) => {
-    const { data: send, error } = textSend.safeParse(body);
-    if (error) return refuse(reply, 100, z.prettifyError(error));
-    if (line.refusals.length > 0)
-      return refuse(reply, line.refusals.shift(), "Refused on request.");
-    if (!line.windowIsOpen(send.to ?? send.recipient)) {
-      return refuse(reply, 131047, "The customer last wrote more than 24 hours ago.");
-    }
-    return line.accept(send);
+  http.get("/:accountId/message_templates", async (request) => {
+    const { line, query } = request;
+    return line.templates.list(query, addressOf(request, `${line.accountId}/message_templates`));
   });
+  http.post("/:accountId/message_templates", async ({ line, body }) => line.templates.create(body));
+  http.post("/:id", async ({ line, params, body }) => line.templates.edit(params.id, body));
 };

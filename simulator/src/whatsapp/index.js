@@ -1,11 +1,24 @@
 import { randomUUID } from "node:crypto";
 import Fastify from "fastify";
+import { definitionOf } from "../../../server/src/channels/whatsapp/templates.js";
+import { listTemplates } from "../../../server/src/repositories/templates.js";
 import { connectWhatsapp, WEBHOOK_PATH } from "../../../server/src/services/whatsappSetup.js";
 import { customerPage } from "./customerPage.js";
 import { graphApi } from "./graphApi.js";
 import { Line } from "./line.js";
+import { asListed } from "./templateRules.js";
 
 const API_VERSION = "/v26.0";
+
+/** The demo's database outlives the simulator, whose templates would otherwise seem deleted. */
+const restoreTemplates = async (app, business, shelf) => {
+  for (const template of await listTemplates(app.db, business.id)) {
+    const { externalId: id, name, language, status } = template;
+    if (!id) continue;
+    const listedAs = status === "draft" ? "REJECTED" : status.toUpperCase();
+    shelf.keep({ id, name, language, status: listedAs, ...asListed(definitionOf(template)) });
+  }
+};
 
 /** A stand-in for Meta on loopback. It keeps everything in memory. */
 export const startSimulator = async ({ clock = Date } = {}) => {
@@ -31,6 +44,7 @@ export const startSimulator = async ({ clock = Date } = {}) => {
       { clock, stopped: stopping.signal },
     );
     lines.push(line);
+    await restoreTemplates(app, business, line.templates);
     await connectWhatsapp(app, { ...account, businessId: business.id });
     return line;
   };

@@ -1,9 +1,13 @@
-import { createHmac, randomUUID } from "node:crypto";
+import { createHmac, randomInt, randomUUID } from "node:crypto";
 import { setTimeout as delay } from "node:timers/promises";
 import { DAY, SECOND } from "#core/time";
+import { GraphError } from "./graphError.js";
+import { TemplateShelf } from "./templateShelf.js";
 
 const WEBHOOK_ATTEMPTS = 8;
 const FIRST_RETRY_MS = 100;
+const WINDOW_CLOSED = 131047;
+const UNDELIVERABLE = 131026;
 
 const digitsOf = (phone) => phone.replace(/\D/g, "");
 const newMessageId = () => `wamid.${randomUUID()}`;
@@ -21,6 +25,13 @@ export class Line {
   statuses = ["sent", "delivered", "read"];
   /** Error codes with which the next sends are refused, one each. */
   refusals = [];
+  /** Error codes with which the next sends are accepted and then reported as failed. */
+  failures = [];
+  /** Meta refuses free text outside the window in its "answer", or later in a "status". */
+  windowBreach = "answer";
+  subscribed = false;
+  media = new Map();
+  templates = new TemplateShelf((field, value) => this.announce(field, value));
   #chats = new Map();
   #clock;
   #stopped;
@@ -52,11 +63,18 @@ export class Line {
       .filter(({ fromCustomer }) => !fromCustomer)
       .map(({ text }) => text);
 
-  entry = (value) => ({
+  /** Gives the file's id. `file` is `{ mime, bytes }`, and for tests `failingDownloads` or `url`. */
+  keepMedia(file) {
+    const id = String(randomInt(1e14, 2e14));
+    this.media.set(id, file);
+    return id;
+  }
+
+  entry = (value, field = "messages") => ({
     id: this.accountId,
     changes: [
       {
-        field: "messages",
+        field,
         value: {
           messaging_product: "whatsapp",
           metadata: {
@@ -108,30 +126,70 @@ export class Line {
     return false;
   }
 
-  /** The customer writes. Resolves once the server has stored it. */
+  /** Resolves once the server has stored the entry. */
+  async tell(entry) {
+    if (!(await this.#deliver(entry))) throw new Error("The server did not accept the webhook.");
+  }
+
+  /** News of the account as a whole, which names no number. */
+  announce = (field, value) =>
+    this.tell({ id: this.accountId, time: Number(this.#timestamp()), changes: [{ field, value }] });
+
+  /** The customer writes. Gives the message's id once the server has stored it. */
   write = async (customer, content) => {
-    const text = typeof content === "string" ? content : `[${content.type}]`;
-    const at = this.#clock.now();
-    this.chatWith(customer.phone ?? customer.userId).push({ fromCustomer: true, text, at });
-    const stored = await this.#deliver(this.entryFrom(customer, content));
-    if (!stored) throw new Error("The server did not accept the webhook.");
+    const entry = this.entryFrom(customer, content);
+    const [{ id, type, text }] = entry.changes[0].value.messages;
+    const said = { id, fromCustomer: true, type, text: text?.body ?? `[${type}]` };
+    this.chatWith(customer.phone ?? customer.userId).push({ ...said, at: this.#clock.now() });
+    await this.tell(entry);
+    return id;
   };
 
-  async #report(id, { to, recipient, biz_opaque_callback_data }) {
+  markRead(id) {
+    const chat = [...this.#chats.values()].find((said) => said.some((one) => one.id === id));
+    const at = chat?.findIndex((one) => one.id === id && one.fromCustomer) ?? -1;
+    if (at < 0) throw new GraphError(100, "That is not a message from a customer.");
+    for (const earlier of chat.slice(0, at + 1)) earlier.read ||= earlier.fromCustomer;
+    return { success: true };
+  }
+
+  async #report(id, { to, recipient, biz_opaque_callback_data }, failure) {
     const about = to ? { recipient_id: digitsOf(to) } : { recipient_user_id: recipient };
-    for (const status of this.statuses) {
-      const errors = status === "failed" ? [{ code: 131026, title: "Undeliverable" }] : undefined;
+    for (const status of failure ? ["failed"] : this.statuses) {
+      const error = { code: failure ?? UNDELIVERABLE, title: "Failed on request" };
+      const errors = status === "failed" ? [error] : undefined;
       const report = { id, status, timestamp: this.#timestamp(), biz_opaque_callback_data, errors };
       await this.#deliver(this.entry({ statuses: [{ ...report, ...about }] }));
     }
   }
 
-  /** Takes a valid send. Its statuses race the answer, as Meta's do. */
+  /** `{ text, file, links }`: what the customer gets from a send, or from its header. */
+  #received({ type, [type]: content }) {
+    if (type === "text") return { text: content.body ?? content };
+    if (type === "template") return this.templates.render(content);
+    if (type === "interactive") {
+      const { header, body, action } = content;
+      return { ...(header && this.#received(header)), ...body, links: [action.parameters.url] };
+    }
+    const file = this.media.get(content.id);
+    if (file?.type !== type) throw new GraphError(131053, `That upload is not of type ${type}.`);
+    return { text: content.caption ?? "", file: { ...file, name: content.filename } };
+  }
+
+  /** Takes a well-formed send. Its statuses race the answer, as Meta's do. */
   accept(send) {
-    const { to, recipient, text } = send;
+    const { to, recipient, type } = send;
+    const received = this.#received(send);
+    if (this.refusals.length > 0)
+      throw new GraphError(this.refusals.shift(), "Refused on request.");
+    const tooLate = type !== "template" && !this.windowIsOpen(to ?? recipient);
+    if (tooLate && this.windowBreach === "answer") {
+      throw new GraphError(WINDOW_CLOSED, "The customer last wrote more than 24 hours ago.");
+    }
     const id = newMessageId();
-    this.chatWith(to ?? recipient).push({ text: text.body, at: this.#clock.now() });
-    void this.#report(id, send);
+    const failure = tooLate ? WINDOW_CLOSED : this.failures.shift();
+    if (!failure) this.chatWith(to ?? recipient).push({ id, ...received, at: this.#clock.now() });
+    void this.#report(id, send, failure);
     const contact = to
       ? { input: to, wa_id: digitsOf(to) }
       : { input: recipient, user_id: recipient };

@@ -1,5 +1,6 @@
 const PHONE_KEY = "wa:";
 const USER_KEY = "bsuid:";
+const GIVEN_UP_KEY = "gave-up:";
 
 // WhatsApp reports mobiles of Brazil, Mexico and Argentina with or without an extra digit.
 const RESPELLINGS = [
@@ -26,8 +27,29 @@ export const senderOf = ({ digits, userId, name, username }) => ({
 
 /** The send's address. The id they wrote from is surer than a number that someone typed. */
 export const recipientOf = (keys, phone) => {
-  const known = (prefix) => keys.find((key) => key.startsWith(prefix))?.slice(prefix.length);
+  // A late message from a number that they gave up must not draw replies there.
+  const inUse = keys.filter(
+    (key) => !keys.some((mark) => mark.startsWith(GIVEN_UP_KEY) && mark.endsWith(`:${key}`)),
+  );
+  const known = (prefix) => inUse.find((key) => key.startsWith(prefix))?.slice(prefix.length);
   if (known(PHONE_KEY)) return { to: `+${known(PHONE_KEY)}` };
   if (known(USER_KEY)) return { recipient: known(USER_KEY) };
   return phone ? { to: phone } : undefined;
 };
+
+/**
+ * How a contact's `keys` change when they become the sender `to`: `{ added, removed }`. An old
+ * number stops finding them, since it may pass to a stranger.
+ */
+export const keysAfterMove = (contactId, keys, to) => {
+  const isNumber = (key) => key.startsWith(PHONE_KEY);
+  const old = to.keys.some(isNumber) ? keys.filter((k) => isNumber(k) && !to.keys.includes(k)) : [];
+  const markOf = (key) => `${GIVEN_UP_KEY}${contactId}:${key}`;
+  return { added: [...to.keys, ...old.map(markOf)], removed: [...old, ...to.keys.map(markOf)] };
+};
+
+/** The key for the id that a send's answer gives, if the dialled number would not find it. */
+export const unforeseenKey = (dialled, waId) =>
+  dialled && /^\d+$/.test(waId) && !spellingsOf(dialled.slice(1)).includes(waId)
+    ? PHONE_KEY + waId
+    : undefined;

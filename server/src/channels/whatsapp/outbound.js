@@ -1,38 +1,44 @@
-import { badInput } from "#core/refusal";
+import { whyOptedOut } from "#core/templates";
 import { listIdentityKeys } from "../../repositories/identities.js";
-import { findConnection, markChannel } from "../../services/connections.js";
+import { linkFreeKeys } from "../../repositories/whatsapp.js";
+import { markChannel } from "../../services/connections.js";
 import { DeliveryError } from "../DeliveryError.js";
-import { cloudApi } from "./client.js";
-import { recipientOf } from "./identity.js";
+import { cloudApiOf } from "./connection.js";
+import { recipientOf, unforeseenKey } from "./identity.js";
+import { contentFields, refuseUncarriable } from "./outboundContent.js";
 
-export const prepare = (tx, chat, { attachments = [], buttons = [] }) => {
-  if (attachments.length > 0 || buttons.length > 0) {
-    throw badInput("A WhatsApp reply carries text only. Remove its files and buttons.");
+export const prepare = (tx, chat, content) => {
+  if (!content.templateId) refuseUncarriable(content);
+};
+
+const upload = async (app, api, file) => {
+  const source = await app.files.read(file.id);
+  try {
+    return await api.uploadMedia({ ...file, source });
+  } finally {
+    source.destroy();
   }
 };
 
 export const send = async (app, { message, conversation: { contact } }) => {
-  const connection = await findConnection(app, message.businessId, "whatsapp");
-  if (!connection) {
-    throw new DeliveryError("This business has no WhatsApp number connected.", {
-      code: "not_connected",
-    });
-  }
+  const optedOut = whyOptedOut(message.delivery.templateCategory, contact);
+  if (optedOut) throw new DeliveryError(optedOut.message, optedOut);
+  const api = await cloudApiOf(app, message.businessId);
   const recipient = recipientOf(await listIdentityKeys(app.db, contact.id), contact.phone);
   if (!recipient) throw new DeliveryError("This contact has no number.", { code: "no_number" });
 
-  const externalId = await cloudApi(app.config.whatsappApiUrl, connection).sendMessage({
+  const [file] = message.attachments;
+  const { externalId, waId } = await api.sendMessage({
     ...recipient,
-    type: "text",
-    text: { body: message.body },
+    ...contentFields(message, file && (await upload(app, api, file))),
     // Statuses bring it back, and can arrive before this call has answered.
     biz_opaque_callback_data: message.id,
   });
-  if (connection.problem) {
-    // The message has gone out, so a failure here must not be taken for its failure.
-    await markChannel(app, message.businessId, "whatsapp", null).catch((err) =>
-      app.log.warn({ err }, "could not clear WhatsApp's problem"),
-    );
-  }
+  const key = unforeseenKey(recipient.to, waId);
+  // The message has gone out, so a failure here must not be taken for its failure.
+  await Promise.all([
+    key && linkFreeKeys(app.db, message.businessId, contact.id, [key]),
+    api.connection.problem && markChannel(app, message.businessId, "whatsapp", null),
+  ]).catch((err) => app.log.warn({ err }, "could not note what a send showed"));
   return { externalId };
 };

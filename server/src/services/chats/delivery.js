@@ -13,7 +13,8 @@ import { changeChats } from "./work.js";
 const LEASE_MS = 15 * SECOND;
 // With this back-off, about an hour and a half of trying.
 const MOST_ATTEMPTS = 50;
-const backOffMs = (attempts) => Math.min(SECOND * 2 ** (attempts - 1), 2 * MINUTE);
+const backOffMs = ({ backOffFactor = 2 }, attempts) =>
+  Math.min(SECOND * backOffFactor ** (attempts - 1), 2 * MINUTE);
 
 const unknownOutcome = () =>
   new DeliveryError("We could not confirm that this was sent. Retry only if it has not arrived.", {
@@ -58,7 +59,7 @@ const recordOutcome = (app, { id, businessId, conversationId }, { externalId, fa
     const { inFlight: _, attempts: earlier = 0, ...delivery } = message.delivery;
     const attempts = earlier + 1;
     if (failure.retryable && attempts < MOST_ATTEMPTS) {
-      const sendAfter = toIso(work.now + (failure.retryAfterMs ?? backOffMs(attempts)));
+      const sendAfter = toIso(work.now + backOffMs(failure, attempts));
       return chat.amend(message, { sendAfter, delivery: { ...delivery, attempts } });
     }
     const report = { status: "failed", error: failure.message, errorCode: failure.code };

@@ -1,12 +1,14 @@
 import { acceptsStatus, gotThrough, isReply } from "#core/messages";
 import { earliest, MINUTE, toIso } from "#core/time";
 import { loseReply, reply } from "#core/transitions";
-import { findMessagesByIds, listLaterReplies } from "../../repositories/messages.js";
+import { listLaterReplies } from "../../repositories/messages.js";
 import {
   deleteHeldStatuses,
   holdStatuses,
   listMatchedStatuses,
 } from "../../repositories/sendQueue.js";
+import { amendMessages } from "./amendments.js";
+import { lockMessages } from "./lockMessages.js";
 import { missedAfter } from "./seen.js";
 import { sharingCommits } from "./sharingCommits.js";
 
@@ -53,22 +55,10 @@ export const applyReport = async (tx, chat, stored, report) => {
 };
 
 const applyReports = async (work, businessId, reports) => {
-  const wanted = {
+  const byId = await lockMessages(work, businessId, {
     ids: reports.map(({ messageId }) => messageId).filter(Boolean),
     externalIds: reports.map(({ externalId }) => externalId).filter(Boolean),
-  };
-  const places = await findMessagesByIds(work.tx, businessId, wanted, ["id", "conversationId"]);
-  await work.lockAll(
-    businessId,
-    places.map(({ conversationId }) => conversationId),
-  );
-  const messages = await findMessagesByIds(work.tx, businessId, {
-    ids: places.map(({ id }) => id),
   });
-  const byId = new Map(
-    messages.flatMap((m) => [m.id, m.externalId].filter(Boolean).map((id) => [id, m])),
-  );
-
   const unmatched = [];
   for (const report of reports) {
     const message = byId.get(report.messageId) ?? byId.get(report.externalId);
@@ -88,10 +78,13 @@ const applyReports = async (work, businessId, reports) => {
  */
 export const reportStatuses = sharingCommits(applyReports);
 
+/** Applies the statuses and amendments that had overtaken their message. */
 export const replayHeldStatuses = async (app) => {
   const matched = await listMatchedStatuses(app.db);
   await Promise.all(
-    matched.map(({ businessId, report }) => reportStatuses(app, businessId, [report])),
+    matched.map(({ businessId, report }) =>
+      (report.status ? reportStatuses : amendMessages)(app, businessId, [report]),
+    ),
   );
   await deleteHeldStatuses(app.db, {
     ids: matched.map(({ id }) => id),

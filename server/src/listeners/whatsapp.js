@@ -1,0 +1,41 @@
+import { STOPPED_MARKETING } from "../channels/whatsapp/failures.js";
+import { updateContact } from "../repositories/contacts.js";
+import { awaitsMedia, COPY_MEDIA } from "../services/whatsappMedia.js";
+import { SEND_READ_RECEIPT } from "../services/whatsappReceipts.js";
+
+const mediaToCopy = ({ messages }) =>
+  [...messages.values()]
+    .filter(({ before, after }) => !before && awaitsMedia(after))
+    .map(({ after }) => ({ conversationId: after.conversationId, messageId: after.id }));
+
+const readings = ({ before, conversation }) => {
+  const { id: conversationId, businessId, lastSeq, unreadCount } = conversation;
+  return unreadCount < before.unreadCount
+    ? { businessId, conversationId, lastSeq, unreadCount }
+    : [];
+};
+
+const onWhatsapp = (chats) =>
+  chats.filter(({ conversation }) => conversation.channel === "whatsapp");
+
+/** `[queue, items]` for each queue that these changes give work to. */
+const jobsFor = (chats) =>
+  [
+    [COPY_MEDIA, onWhatsapp(chats).flatMap(mediaToCopy)],
+    [SEND_READ_RECEIPT, onWhatsapp(chats).flatMap(readings)],
+  ].filter(([, items]) => items.length > 0);
+
+const showsStop = ({ before, after }) =>
+  after.errorCode === STOPPED_MARKETING && before?.errorCode !== STOPPED_MARKETING;
+
+export const beforeCommit = async (app, { chats }, tx) => {
+  for (const [queue, items] of jobsFor(chats)) await app.jobs.enqueue(tx, queue, items);
+  for (const { conversation, messages } of onWhatsapp(chats)) {
+    if (![...messages.values()].some(showsStop)) continue;
+    await updateContact(tx, conversation.contact, { optedOut: true });
+  }
+};
+
+export const afterCommit = (app, { chats }) => {
+  for (const [queue] of jobsFor(chats)) app.jobs.wake(queue);
+};

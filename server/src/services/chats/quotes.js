@@ -1,0 +1,31 @@
+import { shorten } from "#core/text";
+import { findMessagesByIds } from "../../repositories/messages.js";
+import { storeArrivals } from "./ingest.js";
+import { sharingCommits } from "./sharingCommits.js";
+
+const LONGEST_QUOTE = 200;
+
+const quoteOf = (quoted) => ({
+  messageId: quoted?.id ?? null,
+  body: shorten(
+    quoted?.body || quoted?.attachments[0]?.name || "An earlier message",
+    LONGEST_QUOTE,
+  ),
+});
+
+/** `ingest` for arrivals that may name, in `delivery.quotedId`, the message that they answer. */
+export const ingestWithQuotes = sharingCommits(async (work, businessId, arrivals) => {
+  const stored = await storeArrivals(work, businessId, arrivals);
+  const answers = stored.filter(({ message }) => message.delivery.quotedId);
+  if (answers.length === 0) return;
+  const externalIds = answers.map(({ message }) => message.delivery.quotedId);
+  const earlier = await findMessagesByIds(work.tx, businessId, { externalIds });
+  const known = [...earlier, ...stored.map(({ message }) => message)];
+  for (const { chat, message } of answers) {
+    const quoted = known.find(
+      ({ externalId, conversationId }) =>
+        externalId === message.delivery.quotedId && conversationId === message.conversationId,
+    );
+    chat.amend(message, { details: { ...message.details, quote: quoteOf(quoted) } });
+  }
+});
