@@ -23,13 +23,18 @@ export const insertContacts = (db, contacts) => {
     select ${INSERTED.list} from ${INSERTED.records(rows)}`.execute(db);
 };
 
-export const findContact = (db, businessId, id) =>
+const oneContact = (db, businessId, id) =>
   db
     .selectFrom("contacts")
     .select(CONTACT_FIELDS)
     .where("businessId", "=", businessId)
-    .where("id", "=", id)
-    .executeTakeFirst();
+    .where("id", "=", id);
+
+export const findContact = (db, businessId, id) =>
+  oneContact(db, businessId, id).executeTakeFirst();
+
+export const lockContact = (tx, businessId, id) =>
+  oneContact(tx, businessId, id).forNoKeyUpdate().executeTakeFirst();
 
 /** `contact` is the row as it stands, from which the search text is completed. */
 export const updateContact = (db, contact, changes) =>
@@ -46,3 +51,10 @@ export const listTags = async (db, businessId) => {
     where business_id = ${businessId} and tags <> '{}' group by tag order by tag`.execute(db);
   return rows;
 };
+
+export const deleteIdentities = (db, contactId, keys) =>
+  db
+    .deleteFrom("contactIdentities")
+    .where("contactId", "=", contactId)
+    .where("key", "in", keys)
+    .execute();
