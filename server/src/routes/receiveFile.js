@@ -4,14 +4,14 @@ import { storeFile } from "../services/files.js";
 const NEEDS_ONE_FILE = "Send one file as multipart/form-data.";
 
 /** Streams the request's one file to storage, and gives it as an attachment. */
-export const receiveFile = async (app, request, owner) => {
+export const receiveFile = async (app, request, { name, ...owner }) => {
   const part = request.isMultipart() && (await request.file().catch(() => null));
   if (!part) throw badInput(NEEDS_ONE_FILE);
   try {
     return await storeFile(app, {
       ...owner,
       source: part.file,
-      name: part.filename,
+      name: name ?? part.filename,
       mime: part.mimetype,
     });
   } catch (error) {

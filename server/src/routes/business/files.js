@@ -1,13 +1,26 @@
+import * as z from "zod";
 import { itemParams as params } from "#core/schemas/common";
 import { requireFile } from "../../services/files.js";
 import { receiveFile } from "../receiveFile.js";
 import { sendFile } from "../sendFile.js";
 
+const querystring = z.object({ name: z.string().optional() });
+
 export default (http, app) => {
   http.post(
     "/files",
-    { schema: { summary: "Upload a file to attach", consumes: ["multipart/form-data"] } },
-    (request) => receiveFile(app, request, { businessId: request.member.businessId }),
+    {
+      schema: {
+        summary: "Upload a file to attach",
+        querystring,
+        consumes: ["multipart/form-data"],
+      },
+    },
+    (request) =>
+      receiveFile(app, request, {
+        businessId: request.member.businessId,
+        name: request.query.name,
+      }),
   );
 
   http.get(
