@@ -1,7 +1,7 @@
 import "./global.css";
 import { registerRootComponent } from "expo";
 import App from "./src/App";
-import { enableOfflineStart } from "./src/device/offlineStart";
+import { announceDeviceNews } from "./src/components/deviceNews";
 
 registerRootComponent(App);
-enableOfflineStart();
+announceDeviceNews();

@@ -28,6 +28,29 @@ const precompress = (file) => {
   fs.writeFileSync(`${file}.gz`, gzipSync(bytes));
 };
 
+// Written here, so that its name and colours come from where the phone apps get theirs.
+const writeManifest = async () => {
+  const {
+    default: { name },
+  } = await import("../mobile/app.config.js");
+  const { PALETTES } = await import("../mobile/src/theme/palettes.js");
+  const manifest = {
+    name,
+    id: "/",
+    start_url: "/",
+    display: "standalone",
+    theme_color: PALETTES.dark.page,
+    background_color: PALETTES.dark.page,
+    icons: [192, 512].map((side) => ({
+      src: `/icon-${side}.png`,
+      sizes: `${side}x${side}`,
+      type: "image/png",
+      purpose: "any maskable",
+    })),
+  };
+  fs.writeFileSync(fromRoot("dist/web/manifest.webmanifest"), JSON.stringify(manifest));
+};
+
 const buildServiceWorker = async () => {
   const appFiles = filesIn("dist/web").map((file) => ({
     url: `/${path.relative("dist/web", file).replaceAll(path.sep, "/")}`,
@@ -62,6 +85,7 @@ export const buildWebApp = () => {
       // `npm pack --json` and the like own the standard output.
       stdio: ["ignore", 2, 2],
     });
+    await writeManifest();
     await buildServiceWorker();
     for (const file of filesIn("dist/web"))
       if (/\.(js|css)$/.test(file)) precompress(fromRoot(file));

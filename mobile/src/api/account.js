@@ -3,6 +3,7 @@ import { DAY } from "#core/time";
 import { createAccountStore } from "../store/accountStore";
 import { BACKGROUND_WORK } from "./backgroundWork";
 import { Unreachable } from "./errors";
+import { createFiles } from "./files";
 import { callsUnder, createRequest } from "./http";
 import { createLive } from "./live";
 import { createSession } from "./session";
@@ -24,7 +25,7 @@ const createQueryClient = () =>
 /** Everything that belongs to one signed-in person: their store, cache, calls and socket. */
 export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }) => {
   const key = `account:${user.id}`;
-  const { store, persistor, ready } = createAccountStore(key);
+  const { store, persistor, ready, followOtherTabs } = createAccountStore(key);
   await ready;
   const session = createSession({
     request: createRequest(serverUrl),
@@ -62,9 +63,10 @@ export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }
       await Promise.allSettled([...lastTasks].map(async (task) => task()));
       await account.close();
       account.queryClient.clear();
-      await persistor.purge();
+      await Promise.all([persistor.purge(), account.files.clear()]);
     },
   };
-  const stops = BACKGROUND_WORK.flatMap((start) => start(account));
+  account.files = createFiles(account);
+  const stops = [followOtherTabs, ...BACKGROUND_WORK].flatMap((start) => start(account));
   return account;
 };

@@ -1,8 +1,10 @@
 import { catchUp, stayConnected } from "./connection";
 import { followCrashSettings } from "./crashReports";
+import { keepFilesTidy } from "./files/tidy";
 import { syncInbox } from "./inbox/sync";
 import { syncMemberships } from "./memberships";
 import { runOutbox } from "./outbox/run";
+import { keepCacheSaved, restoreCache } from "./savedCache";
 import { syncThreads } from "./thread/sync";
 
 /**
@@ -10,6 +12,9 @@ import { syncThreads } from "./thread/sync";
  * of them, that stops it. `account.beforeWipe(task)` adds something to do at sign-out.
  */
 export const BACKGROUND_WORK = [
+  restoreCache,
+  keepCacheSaved,
+  keepFilesTidy,
   catchUp,
   syncMemberships,
   syncInbox,

@@ -6,6 +6,7 @@ import { selectActiveBusinessId } from "../store/workspace";
 import { businessKey, MEMBERSHIPS_KEY } from "./keys";
 import { LIVE } from "./live";
 
+/** Refetches what is on screen after any gap in events. The rest is refetched when next shown. */
 export const catchUp = ({ live, queryClient }) => {
   const refetch = async (queryKey) => {
     // A first load that is still on its way may predate the gap, and invalidating alone keeps it.
@@ -13,6 +14,8 @@ export const catchUp = ({ live, queryClient }) => {
     await queryClient.invalidateQueries({ queryKey });
   };
   return [
+    // Until the socket is back, opening a screen is the only way to hear of changes.
+    live.on(LIVE.disconnected, () => queryClient.invalidateQueries({ refetchType: "none" })),
     live.on(LIVE.connected, () => refetch(MEMBERSHIPS_KEY)),
     live.on(EVENTS.resync, () => refetch(MEMBERSHIPS_KEY)),
     live.on(LIVE.joined, ({ businessId }) => refetch(businessKey(businessId))),

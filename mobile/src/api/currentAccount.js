@@ -7,7 +7,12 @@ import {
   signedIn,
   signedOut,
 } from "../store/account";
-import { devicePersistor, deviceStore, deviceStoreReady } from "../store/deviceStore";
+import {
+  devicePersistor,
+  deviceStore,
+  deviceStoreReady,
+  onAccountSavedElsewhere,
+} from "../store/deviceStore";
 import { openAccount } from "./account";
 import { createRequest } from "./http";
 import { endSessionWhenOnline, resumeEndingSessions } from "./pendingSignOuts";
@@ -32,9 +37,20 @@ const followSignIn = () => {
   firstAccessToken = null;
 };
 
+/** One browser has one sign-in, whichever tab it was made or ended in. */
+const followOtherTab = async ({ user, chosenServerUrl, lastEmail }) => {
+  if (user?.id === opened?.user.id) return;
+  // Only a sign-out forgets the address. This tab may have saved something since the other's wipe.
+  if (!lastEmail) await (await opened?.account)?.wipe();
+  if (!user) return deviceStore.dispatch(lastEmail ? sessionExpired() : signedOut());
+  deviceStore.dispatch(serverChosen(chosenServerUrl));
+  deviceStore.dispatch(signedIn(user));
+};
+
 const started = deviceStoreReady.then(() => {
   deviceStore.subscribe(followSignIn);
   followSignIn();
+  onAccountSavedElsewhere(followOtherTab);
   resumeEndingSessions();
 });
 

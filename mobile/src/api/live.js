@@ -9,9 +9,12 @@ export const LIVE = {
   /** `{ businessId, viewers }`: its room is heard from now on, and anything earlier may be missed. */
   joined: "live:joined",
   disconnected: "live:disconnected",
+  /** `isLost()` has changed: the server has been out of reach for more than a blip, or is back. */
+  lostChanged: "live:lostChanged",
 };
 
 const RETRY_MS = 3 * SECOND;
+const LOST_AFTER_MS = 5 * SECOND;
 
 /** An emitter with the server's event names. By itself it is the local stand-in for the socket. */
 export const createEmitter = () => {
@@ -31,6 +34,19 @@ export const createLive = (serverUrl, session) => {
   let businessId = null;
   let wanted = false;
   let retry;
+  let lost = false;
+  let lossTimer = null;
+
+  const setLost = (value) => {
+    clearTimeout(lossTimer);
+    lossTimer = null;
+    lost = value;
+    deliver(LIVE.lostChanged);
+  };
+
+  const awaitLink = () => {
+    if (wanted && !socket.connected) lossTimer ??= setTimeout(setLost, LOST_AFTER_MS, true);
+  };
 
   const socket = io(serverUrl, {
     // Without a sticky proxy, polling would land on another instance.
@@ -63,17 +79,20 @@ export const createLive = (serverUrl, session) => {
   const recover = async () => {
     if (socket.active || !wanted) return;
     await session.refresh().catch(() => {});
+    clearTimeout(retry);
     retry = setTimeout(connect, RETRY_MS);
   };
 
   socket.onAny(deliver);
   socket.on(EVENTS.resync, join);
   socket.on("connect", () => {
+    setLost(false);
     deliver(LIVE.connected);
     join();
   });
   socket.on("connect_error", recover);
   socket.on("disconnect", (reason) => {
+    awaitLink();
     deliver(LIVE.disconnected);
     if (reason === "io server disconnect") recover();
   });
@@ -81,6 +100,7 @@ export const createLive = (serverUrl, session) => {
   return {
     on,
     deliver,
+    isLost: () => lost,
     isConnected: () => socket.connected,
     /** Dropped while the link is down: what it says would be stale by the time it arrived. */
     send: (command, payload) => socket.connected && socket.emit(command, payload),
@@ -92,10 +112,12 @@ export const createLive = (serverUrl, session) => {
     open: () => {
       wanted = true;
       connect();
+      awaitLink();
     },
     close: () => {
       wanted = false;
       clearTimeout(retry);
+      setLost(false);
       socket.disconnect();
     },
   };

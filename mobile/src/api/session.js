@@ -18,6 +18,9 @@ export const createSession = ({ request, userId, firstAccessToken, onEnded }) =>
   const exchange = async () => {
     // Read each time, because another tab may have rotated it.
     const refreshToken = await secureStorage.get(refreshTokenKey(userId));
+    // Meanwhile another tab may rotate it again, sign out, or sign in anew.
+    const isStillOurs = async () =>
+      (await secureStorage.get(refreshTokenKey(userId))) === refreshToken && !closed;
     try {
       if (!refreshToken) throw unauthorized("session_ended", t("auth.signIn"));
       const tokens = await request({
@@ -25,10 +28,11 @@ export const createSession = ({ request, userId, firstAccessToken, onEnded }) =>
         url: "/auth/refresh",
         data: { refreshToken },
       });
-      if (!closed) await secureStorage.set(refreshTokenKey(userId), tokens.refreshToken);
+      if (await isStillOurs())
+        await secureStorage.set(refreshTokenKey(userId), tokens.refreshToken);
       return (accessToken = tokens.accessToken);
     } catch (error) {
-      if (error.status === 401 && !closed) onEnded();
+      if (error.status === 401 && (await isStillOurs())) onEnded();
       throw error;
     }
   };

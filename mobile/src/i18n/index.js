@@ -3,12 +3,25 @@ import auth from "./en/auth";
 import chat from "./en/chat";
 import common from "./en/common";
 import conversation from "./en/conversation";
+import files from "./en/files";
 import inbox from "./en/inbox";
 import notifications from "./en/notifications";
+import offline from "./en/offline";
 import settings from "./en/settings";
 import switcher from "./en/switcher";
 
-const en = { auth, chat, common, conversation, inbox, notifications, settings, switcher };
+const en = {
+  auth,
+  chat,
+  common,
+  conversation,
+  files,
+  inbox,
+  notifications,
+  offline,
+  settings,
+  switcher,
+};
 
 const i18n = createInstance();
 i18n.init({

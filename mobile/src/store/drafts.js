@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { businessLost } from "./workspace";
 
 /** Unsent words, by business and then by chat. */
-export const draftsSlice = createSlice({
+const slice = createSlice({
   name: "drafts",
   initialState: {},
   reducers: {
@@ -19,5 +19,24 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftChanged } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+const records = {
+  split: ({ _persist, ...byBusiness }) =>
+    Object.fromEntries(
+      Object.entries(byBusiness).flatMap(([businessId, drafts]) =>
+        Object.entries(drafts).map(([chat, text]) => [`${businessId}/${chat}`, text]),
+      ),
+    ),
+  join: (byId) => {
+    const byBusiness = {};
+    for (const [id, text] of Object.entries(byId)) {
+      const [businessId] = id.split("/");
+      (byBusiness[businessId] ??= {})[id.slice(businessId.length + 1)] = text;
+    }
+    return byBusiness;
+  },
+};
+
+export const draftsSlice = { ...slice, records };
+
+export const { draftChanged } = slice.actions;
+export const { selectDraft } = slice.selectors;

@@ -1,71 +1,98 @@
 import { onlineManager } from "@tanstack/react-query";
+import { Refusal } from "#core/refusal";
 import { SECOND } from "#core/time";
-import { selectSends, sendRefused, sendRemoved } from "../../store/outbox";
+import { inOneTab } from "../../device/otherTabs";
+import { selectQueuedSends, selectSend, selectSends, sendRefused } from "../../store/outbox";
 import { describeError, Unreachable } from "../errors";
-import { putMessage } from "../thread/cache";
+import { LIVE } from "../live";
+import { deliver } from "./deliver";
 
-const RETRY_MS = 3 * SECOND;
+const FIRST_RETRY_MS = SECOND;
+const LONGEST_RETRY_MS = 30 * SECOND;
 
 // An ended sign-in and a rate limit say nothing about the message itself.
-const mayPassLater = (error) => error instanceof Unreachable || [401, 429].includes(error.status);
+const mayPassLater = (error) =>
+  error instanceof Unreachable || (error instanceof Refusal && [401, 429].includes(error.status));
 
-const requestFor = (send) => {
-  const { clientId, direction, lastSeenMessageId, sendAnyway, templateId, variables } = send;
-  const { body, buttons, attachments } = send;
-  // The server writes a template's words. Its `body` here is only a preview.
-  const content = templateId ? { templateId, variables } : { body, buttons };
-  return { clientId, direction, lastSeenMessageId, sendAnyway, attachments, ...content };
-};
-
-/** Sends what is queued, one message at a time in each chat. Its `clientId` makes a repeat safe. */
-export const runOutbox = ({ store, queryClient, apiFor }) => {
-  const busyChats = new Set();
-  const timers = new Set();
+/** Sends what is queued, for every business, one message at a time in each chat. */
+export const runOutbox = (account) => {
+  const { store, persistor, live } = account;
+  /** By chat: `{ clientId, controller }` of the send that is on its way, or `timer` while waiting. */
+  const busy = new Map();
+  let seenSends;
   let stopped = false;
 
-  const release = (conversationId) => {
-    busyChats.delete(conversationId);
-    sendWaiting();
-  };
+  const nextIn = (chatId) =>
+    selectQueuedSends(store.getState()).find(({ conversationId }) => conversationId === chatId);
 
-  const releaseLater = (conversationId) => {
-    const timer = setTimeout(() => {
-      timers.delete(timer);
-      release(conversationId);
-    }, RETRY_MS);
-    timers.add(timer);
-  };
-
-  const deliver = async (send) => {
-    const { businessId, conversationId, clientId } = send;
-    busyChats.add(conversationId);
+  /** Gives whether the chat can go on at once. */
+  const attempt = async (chatId) => {
+    // Another tab may have sent it while this one waited its turn.
+    const send = !stopped && nextIn(chatId);
+    if (!send) return true;
+    const { clientId } = send;
+    const controller = new AbortController();
+    busy.set(chatId, { clientId, controller });
     try {
-      const path = `/conversations/${conversationId}/messages`;
-      const message = await apiFor(businessId).post(path, requestFor(send));
-      putMessage(queryClient, { businessId, conversationId, message });
-      store.dispatch(sendRemoved(clientId));
+      await deliver(account, send, controller);
     } catch (error) {
-      if (stopped) return;
-      if (mayPassLater(error)) return releaseLater(conversationId);
-      store.dispatch(
-        sendRefused({ clientId, refusal: { code: error.code, reason: describeError(error) } }),
-      );
+      if (stopped || !selectSend(store.getState(), clientId)) return true;
+      if (mayPassLater(error)) return false;
+      const refusal = { code: error.code, reason: describeError(error) };
+      store.dispatch(sendRefused({ clientId, refusal }));
     }
-    release(conversationId);
+    // The next tab in line must find it done.
+    await persistor.flush();
+    return true;
   };
 
-  const sendWaiting = () => {
-    if (stopped || !onlineManager.isOnline()) return;
-    for (const send of selectSends(store.getState())) {
-      if (!send.refusal && !busyChats.has(send.conversationId)) deliver(send);
+  const drain = async (chatId, waitMs = FIRST_RETRY_MS) => {
+    busy.set(chatId, {});
+    const goOn = await inOneTab(`outbox ${chatId}`, () => attempt(chatId));
+    if (goOn || stopped || !onlineManager.isOnline()) {
+      busy.delete(chatId);
+      return sendQueued();
     }
+    const timer = setTimeout(drain, waitMs, chatId, Math.min(waitMs * 2, LONGEST_RETRY_MS));
+    busy.set(chatId, { timer });
+  };
+
+  const sendQueued = () => {
+    if (stopped || !onlineManager.isOnline()) return;
+    for (const { conversationId } of selectQueuedSends(store.getState()))
+      if (!busy.has(conversationId)) drain(conversationId);
+  };
+
+  const followStore = () => {
+    const state = store.getState();
+    if (selectSends(state) === seenSends) return;
+    seenSends = selectSends(state);
+    // Discarding a send stops its upload.
+    for (const { clientId, controller } of busy.values())
+      if (clientId && !selectSend(state, clientId)) controller.abort();
+    sendQueued();
+  };
+
+  const stopWaiting = () => {
+    for (const [chatId, { timer }] of busy) {
+      if (!timer) continue;
+      clearTimeout(timer);
+      busy.delete(chatId);
+    }
+    sendQueued();
   };
 
   const stop = () => {
     stopped = true;
-    timers.forEach((timer) => clearTimeout(timer));
+    stopWaiting();
+    busy.forEach(({ controller }) => controller?.abort());
   };
 
-  sendWaiting();
-  return [store.subscribe(sendWaiting), onlineManager.subscribe(sendWaiting), stop];
+  followStore();
+  return [
+    store.subscribe(followStore),
+    onlineManager.subscribe(stopWaiting),
+    live.on(LIVE.connected, stopWaiting),
+    stop,
+  ];
 };

@@ -1,0 +1,222 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { describe, it } from "node:test";
+import { HOUR } from "#core/time";
+import { until } from "../server/test/support/until.js";
+import { newCustomer } from "../server/test/support/world.js";
+import { fillSignIn, skip } from "./support/browser.js";
+import {
+  button,
+  composer,
+  openChat,
+  repliesIn,
+  savedText,
+  sendText,
+  untilSaved,
+} from "./support/offline.js";
+import { setStage } from "./support/stage.js";
+
+const untilReplies = (person, chat, expected) =>
+  until(async () => !assert.deepEqual(await repliesIn(person, chat), expected));
+
+describe("offline", { skip }, () => {
+  const stage = setStage();
+
+  it("check 8: Offline queueing", async () => {
+    const { page, context, whatsapp, customer } = await openChat(stage, "whatsapp");
+    await context.setOffline(true);
+    await page.getByText("Offline", { exact: true }).last().waitFor();
+    await sendText(page, "We do.");
+    await page.getByRole("img", { name: "Queued" }).waitFor();
+    await page.getByText("Offline · 1 message queued").last().waitFor();
+    await context.setOffline(false);
+    await page.getByRole("img", { name: /^(Sent|Delivered|Read)$/ }).waitFor();
+    await until(() => whatsapp.sentTo(customer).length === 1);
+    assert.deepEqual(page.problems, []);
+  });
+
+  it("starts offline with its threads, drafts and queue, then catches up", async () => {
+    const { page, context, ana, chat, customer, receive, business } = await openChat(stage);
+    await context.setOffline(true);
+    await sendText(page, "We do.");
+    await sendText(page, "In three days.");
+    await composer(page).fill("Anything else");
+    await untilSaved(page, "Anything else");
+    await receive(customer, "And to Wales?");
+
+    await page.reload();
+    await page.getByText("Offline · 2 messages queued").last().waitFor();
+    await page.getByText("Do you ship to Ireland?").last().waitFor();
+    assert.equal(await composer(page).inputValue(), "Anything else");
+
+    await context.setOffline(false);
+    await page.getByText("And to Wales?").last().waitFor();
+    await untilReplies(ana, chat, ["We do.", "In three days."]);
+
+    await page.goto(`${stage.world.url}/b/${business.id}/inbox`);
+    await page.getByRole("button", { name: /^Yuki Mori/ }).waitFor();
+    await until(async () =>
+      /views[^}]*}[^}]*}[^}]*In three|views.*In three days/.test(await savedText(page)),
+    );
+    assert.deepEqual(page.problems, []);
+  });
+
+  it("serves the app's shell only for the app's own addresses, and can be installed", async () => {
+    const { page, context, path } = await openChat(stage);
+    const devtools = await context.newCDPSession(page);
+    const { errors, data } = await devtools.send("Page.getAppManifest");
+    assert.deepEqual([errors, JSON.parse(data).display], [[], "standalone"]);
+    const isFromWorker = async (address) =>
+      (await page.goto(stage.world.url + address)).fromServiceWorker() &&
+      (await page.locator("#root").count()) > 0;
+    for (const address of ["/", "/?from=home", path])
+      assert.ok(await isFromWorker(address), address);
+    for (const address of [
+      "/api/v1/memberships",
+      "/webhooks/whatsapp",
+      "/widget.js",
+      "/set-password",
+      "/health",
+    ])
+      assert.ok(!(await isFromWorker(address)), address);
+  });
+
+  it("sends once when the response is lost and the app restarts", async () => {
+    const { page, context, ana, chat, whatsapp, customer } = await openChat(stage, "whatsapp");
+    await context.route("**/messages", async (route) => {
+      if (route.request().method() !== "POST") return route.fallback();
+      await route.fetch();
+      await route.abort();
+    });
+    await sendText(page, "We do.");
+    await untilReplies(ana, chat, ["We do."]);
+    await untilSaved(page, ":outbox/");
+
+    await page.goto("about:blank");
+    await context.unrouteAll({ behavior: "ignoreErrors" });
+    const repeated = page.waitForResponse(
+      (answer) => answer.request().method() === "POST" && answer.url().endsWith("/messages"),
+    );
+    await page.goBack();
+    assert.equal((await repeated).status(), 200);
+    await until(async () => !(await savedText(page)).includes(":outbox/"));
+    await until(async () => (await ana.thread(chat)).every(({ status }) => status !== "queued"));
+    assert.deepEqual(await repliesIn(ana, chat), ["We do."]);
+    assert.equal(whatsapp.sentTo(customer).length, 1);
+  });
+
+  it("holds the sends behind a held one, and does not count them as queued", async () => {
+    const { page, context, ben, chat } = await openChat(stage);
+    await context.setOffline(true);
+    await sendText(page, "We do.");
+    await sendText(page, "In three days.");
+    await ben.send(chat, "Yes, we ship there.");
+    await context.setOffline(false);
+    await button(page, "Send anyway").waitFor();
+    await context.setOffline(true);
+    await page.getByText("Offline", { exact: true }).last().waitFor();
+    assert.equal(await button(page, "Send anyway").count(), 1);
+
+    await context.setOffline(false);
+    await button(page, "Send anyway").click();
+    await untilReplies(ben, chat, ["Yes, we ship there.", "We do."]);
+    await button(page, "Send anyway").click();
+    await untilReplies(ben, chat, ["Yes, we ship there.", "We do.", "In three days."]);
+  });
+
+  it("keeps the queued sends and drafts of two tabs, in two businesses", async () => {
+    const { page, context, ana, chat } = await openChat(stage);
+    const other = await stage.world.addTeam({ name: "Corner Bakery" });
+    await stage.world.join(other.business, "Ana Martins", "agent", ana.email);
+    const otherChat = await other.receive(newCustomer("Omar Haddad", "web"), "Any rye left?");
+    const tab = await context.newPage();
+    await tab.goto(`${stage.world.url}/b/${other.business.id}/chat/${otherChat.id}`);
+    await tab.getByText("Any rye left?").last().waitFor();
+    await composer(tab).waitFor();
+
+    await context.setOffline(true);
+    await Promise.all([sendText(page, "We do."), sendText(tab, "Two loaves.")]);
+    await Promise.all([composer(page).fill("First draft"), composer(tab).fill("Second draft")]);
+    await page.getByText("Offline · 2 messages queued").last().waitFor();
+    await untilSaved(page, "First draft", "Second draft");
+    await tab.close();
+    await page.reload();
+    await until(async () => (await composer(page).inputValue()) === "First draft");
+    await context.setOffline(false);
+    await untilReplies(ana, chat, ["We do."]);
+    await untilReplies(other.ana, otherChat, ["Two loaves."]);
+    await untilSaved(page, "Second draft");
+  });
+
+  it("loads the drafts and the queue of format 1", async () => {
+    const { page, ana, chat, business, path } = await openChat(stage);
+    await page.goto(`${stage.world.url}/health`);
+    const queued = (body) => ({
+      ...{ clientId: randomUUID(), businessId: business.id, conversationId: chat.id },
+      ...{ direction: "out", body, authorName: "Ana Martins", createdAt: chat.lastMessageAt },
+    });
+    const _persist = JSON.stringify({ version: 1, rehydrated: true });
+    const slices = {
+      outbox: { sends: JSON.stringify(["One", "Two", "Three"].map(queued)), _persist },
+      drafts: { [business.id]: JSON.stringify({ [chat.id]: "An old draft" }), _persist },
+    };
+    await page.evaluate(
+      ([userId, all]) => {
+        for (const [name, slice] of Object.entries(all))
+          localStorage.setItem(`persist:account:${userId}:${name}`, JSON.stringify(slice));
+      },
+      [ana.userId, slices],
+    );
+    await page.goto(stage.world.url + path);
+    await untilReplies(ana, chat, ["One", "Two", "Three"]);
+    assert.equal(await composer(page).inputValue(), "An old draft");
+  });
+
+  it("shows nothing of a person who signed out offline, in any tab, to the next", async () => {
+    const { page, context, ana, ben, chat, business, path } = await openChat(stage);
+    const tab = await context.newPage();
+    await tab.goto(`${stage.world.url}/b/${business.id}/settings`);
+    await button(tab, "Sign out").waitFor();
+    await context.setOffline(true);
+    await sendText(page, "Ana's unsent reply");
+    await composer(page).fill("Ana's draft");
+    await untilSaved(tab, "Ana's draft");
+
+    await button(tab, "Sign out").click();
+    await tab
+      .getByRole("dialog")
+      .getByText(/1 .*message/)
+      .waitFor();
+    await button(tab.getByRole("dialog"), "Sign out").click();
+    for (const each of [tab, page]) await button(each, "Sign in").waitFor();
+    assert.doesNotMatch(await savedText(page), /Ana's|Ireland|Yuki/);
+
+    await context.setOffline(false);
+    await fillSignIn(tab, ben);
+    await button(page, "Sign in").waitFor({ state: "detached" });
+    await page.goto(stage.world.url + path);
+    await sendText(page, "Ben here.");
+    await untilReplies(ana, chat, ["Ben here."]);
+  });
+
+  it("stays signed in through a cold start with an expired token and a failing refresh", async () => {
+    const { page, context, customer, receive } = await openChat(stage);
+    await context.setOffline(true);
+    stage.world.clock.advance(HOUR);
+    await page.reload();
+    await page.getByText("Do you ship to Ireland?").last().waitFor();
+
+    let timeOuts = 0;
+    await context.route("**/auth/refresh", (route) =>
+      route.abort("timedout").then(() => timeOuts++),
+    );
+    await context.setOffline(false);
+    await until(() => timeOuts > 0);
+    await page.getByText("Reconnecting").last().waitFor();
+    await page.getByText("Do you ship to Ireland?").last().waitFor();
+    await context.unrouteAll();
+    await receive(customer, "Hello?");
+    await page.getByText("Hello?").last().waitFor();
+    assert.equal(await page.getByText("Reconnecting").count(), 0);
+  });
+});

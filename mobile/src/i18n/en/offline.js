@@ -1,0 +1,8 @@
+export default {
+  connecting: "Reconnecting",
+  connectingQueued_one: "Reconnecting · {{count}} message queued",
+  connectingQueued_other: "Reconnecting · {{count}} messages queued",
+  newBuild: "Team Inbox has been updated.",
+  reload: "Reload",
+  saveFailed: "This device is full. Keep the app open until your messages are sent.",
+};
