@@ -4,6 +4,7 @@ import { after, before, describe, it } from "node:test";
 import { HOUR, MINUTE } from "#core/time";
 import { approvedTemplate, pendingTemplate } from "./support/templates.js";
 import { until } from "./support/until.js";
+import { whatsappChat } from "./support/whatsappChat.js";
 import { newCustomer, startWorld } from "./support/world.js";
 
 let world;
@@ -25,18 +26,15 @@ const ORDER = {
 };
 
 const teamWithChat = async () => {
-  const team = await world.addTeam();
-  const customer = newCustomer("Inês");
-  await team.whatsapp.write(customer, "Hello");
-  const [chat] = await team.ana.view("unassigned");
+  const team = await whatsappChat(world);
   const trySend = ({ id: templateId }, variables) =>
-    team.ben.api.call("POST", `/conversations/${chat.id}/messages`, {
+    team.ben.api.call("POST", `/conversations/${team.chat.id}/messages`, {
       clientId: randomUUID(),
       templateId,
       variables,
     });
-  const received = () => until(() => team.whatsapp.chatWith(customer.phone)[1]);
-  return { ...team, customer, chat, trySend, received };
+  const received = () => until(() => team.handset()[1]);
+  return { ...team, trySend, received };
 };
 
 const reread = ({ ana }, { id }) => ana.api.get(`/templates/${id}`);

@@ -1,53 +1,47 @@
 import formBody from "@fastify/formbody";
+import multipart from "@fastify/multipart";
 import * as z from "zod";
+import { LIMITS } from "#core/limits";
 import { html, sendPage } from "../../../server/src/routes/page.js";
+import { joined, lineAmong, lineSelect, select } from "./pageParts.js";
+import { PLAYED_MESSAGES } from "./playedMessages.js";
 
 const TITLE = "Play a WhatsApp customer";
 const REFRESH_SECONDS = 2;
+const KINDS = Object.keys(PLAYED_MESSAGES);
 
 const playedCustomer = z.object({
   line: z.string().catch(""),
   name: z.string().catch("Sam Carter"),
   phone: z.string().catch("+447700900999"),
+  kind: z.enum(KINDS).catch(KINDS[0]),
   text: z.string().catch(""),
 });
 
-const joined = (pieces) => pieces.reduce((all, piece) => html`${all}${piece}`, html``);
-
 const addressOf = ({ line, name, phone }) => new URLSearchParams({ line, name, phone });
 
-const choice = ({ phoneNumberId, name }, chosen) =>
-  html`<option value="${phoneNumberId}" ${phoneNumberId === chosen ? "selected" : ""}>
-    ${name}
-  </option>`;
-
 const form = (lines, played, problem) =>
-  html`<form method="post" action="/">
-      <label>
-        Write to
-        <select
-          name="line"
-          style="width: 100%; min-height: 52px; margin: 6px 0 16px; font: inherit"
-        >
-          ${joined(lines.map((line) => choice(line, played.line)))}
-        </select>
-      </label>
+  html`<form method="post" action="/" enctype="multipart/form-data">
+      ${lineSelect("Write to", lines, played.line)}
       <label>Your name <input name="name" value="${played.name}" required /></label>
       <label>Your number <input name="phone" type="tel" value="${played.phone}" required /></label>
+      ${select(
+        "Kind",
+        "kind",
+        KINDS.map((kind) => [kind, kind]),
+        played.kind,
+      )}
       <label>
         Message
-        <input
-          name="text"
-          value="${played.text}"
-          maxlength="4096"
-          autocomplete="off"
-          autofocus
-          required
-        />
+        <input name="text" value="${played.text}" maxlength="4096" autocomplete="off" autofocus />
       </label>
+      <label
+        >Your own file (optional) <input name="file" type="file" style="padding: 14px"
+      /></label>
       <p role="alert">${problem}</p>
       <button>Send</button>
     </form>
+    <p><a href="/meta">Play Meta: review a template, or fail a send</a></p>
     <iframe
       title="The chat"
       src="/chat?${addressOf(played)}"
@@ -55,21 +49,29 @@ const form = (lines, played, problem) =>
     ></iframe>`;
 
 const chat = (line, phone) => {
-  const said = line
-    .chatWith(phone)
-    .map(
-      ({ fromCustomer, text }) =>
-        html`<p style="white-space: pre-wrap; overflow-wrap: anywhere">
-          <b>${fromCustomer ? "You" : line.name}:</b> ${text}
-        </p>`,
-    );
+  const said = line.chatWith(phone).map(({ fromCustomer, text, file, links = [], read }) => {
+    const words = [file && `[${file.name ?? file.type}]`, text, ...links, read && "✓✓"];
+    const shown = words.filter(Boolean).join(" ");
+    return html`<p style="overflow-wrap: anywhere">
+      <b>${fromCustomer ? "You" : line.name}:</b>
+      <span style="white-space: pre-wrap">${shown}</span>
+    </p>`;
+  });
   return said.length > 0 ? joined(said.reverse()) : html`<p>Send a message. Replies show here.</p>`;
+};
+
+const keepFile = async (part) => {
+  const bytes = await part.toBuffer();
+  part.value = bytes.length > 0 && { name: part.filename, mime: part.mimetype, bytes };
 };
 
 export const customerPage = (lines) => async (http) => {
   await http.register(formBody);
-  const lineOf = ({ line }) =>
-    lines.find(({ phoneNumberId }) => phoneNumberId === line) ?? lines[0];
+  await http.register(multipart, {
+    attachFieldsToBody: "keyValues",
+    limits: { fileSize: LIMITS.inboundFileBytes },
+    onFile: keepFile,
+  });
 
   http.get("/", ({ query }, reply) =>
     sendPage(reply, TITLE, form(lines, playedCustomer.parse(query))),
@@ -78,7 +80,7 @@ export const customerPage = (lines) => async (http) => {
   http.get("/chat", ({ query }, reply) => {
     const played = playedCustomer.parse(query);
     reply.header("refresh", REFRESH_SECONDS);
-    return sendPage(reply, "Newest first", chat(lineOf(played), played.phone));
+    return sendPage(reply, "Newest first", chat(lineAmong(lines, played.line), played.phone));
   });
 
   http.post("/", async ({ body = {} }, reply) => {
@@ -88,11 +90,18 @@ export const customerPage = (lines) => async (http) => {
     const phone = played.phone.replace(/[\s().-]/g, "");
     if (!z.e164().safeParse(phone).success)
       return again(400, "Give a number with + and its country code.");
-    if (!played.text.trim()) return again(400, "Write a message.");
+    const line = lineAmong(lines, played.line);
+
     try {
-      await lineOf(played).write({ name: played.name, phone }, played.text);
+      const content = PLAYED_MESSAGES[played.kind]({
+        line,
+        chat: line.chatWith(phone),
+        text: played.text,
+        file: body.file?.bytes ? body.file : undefined,
+      });
+      await line.write({ name: played.name, phone }, content);
     } catch (error) {
-      return again(502, error.message);
+      return again(error instanceof RangeError ? 400 : 502, error.message);
     }
     return reply.redirect(`/?${addressOf({ ...played, phone })}`, 303);
   });

@@ -41,7 +41,8 @@ export const graphApi = (lines) => async (http) => {
 
   http.get("/:id/bytes", async ({ line, params }, reply) => {
     const media = requireMedia(line, params.id);
-    if (media.failingDownloads-- > 0) return reply.code(404).send();
+    media.downloads = (media.downloads ?? 0) + 1;
+    if (media.downloads <= media.failingDownloads) return reply.code(404).send();
     return reply.type(media.mime).send(media.bytes);
   });
 

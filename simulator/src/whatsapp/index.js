@@ -6,6 +6,7 @@ import { connectWhatsapp, WEBHOOK_PATH } from "../../../server/src/services/what
 import { customerPage } from "./customerPage.js";
 import { graphApi } from "./graphApi.js";
 import { Line } from "./line.js";
+import { metaPage } from "./metaPage.js";
 import { asListed } from "./templateRules.js";
 
 const API_VERSION = "/v26.0";
@@ -27,6 +28,7 @@ export const startSimulator = async ({ clock = Date } = {}) => {
   const http = Fastify({ forceCloseConnections: true });
   await http.register(graphApi(lines), { prefix: API_VERSION });
   await http.register(customerPage(lines));
+  await http.register(metaPage(lines));
   const url = await http.listen({ host: "127.0.0.1", port: 0 });
 
   /** Gives the business a number and connects it. `serverUrl()` is where its webhooks go. */

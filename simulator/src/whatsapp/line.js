@@ -27,8 +27,6 @@ export class Line {
   refusals = [];
   /** Error codes with which the next sends are accepted and then reported as failed. */
   failures = [];
-  /** Meta refuses free text outside the window in its "answer", or later in a "status". */
-  windowBreach = "answer";
   subscribed = false;
   media = new Map();
   templates = new TemplateShelf((field, value) => this.announce(field, value));
@@ -105,8 +103,10 @@ export class Line {
   };
 
   /** Posts the entries once under this line's signature, and gives the HTTP status. */
-  post = async (...entries) => {
-    const body = toAsciiJson({ object: "whatsapp_business_account", entry: entries });
+  post = (...entries) =>
+    this.postBody(toAsciiJson({ object: "whatsapp_business_account", entry: entries }));
+
+  postBody = async (body) => {
     const signature = createHmac("sha256", this.appSecret).update(body).digest("hex");
     const response = await fetch(this.webhookUrl(), {
       method: "POST",
@@ -182,12 +182,11 @@ export class Line {
     const received = this.#received(send);
     if (this.refusals.length > 0)
       throw new GraphError(this.refusals.shift(), "Refused on request.");
-    const tooLate = type !== "template" && !this.windowIsOpen(to ?? recipient);
-    if (tooLate && this.windowBreach === "answer") {
+    if (type !== "template" && !this.windowIsOpen(to ?? recipient)) {
       throw new GraphError(WINDOW_CLOSED, "The customer last wrote more than 24 hours ago.");
     }
     const id = newMessageId();
-    const failure = tooLate ? WINDOW_CLOSED : this.failures.shift();
+    const failure = this.failures.shift();
     if (!failure) this.chatWith(to ?? recipient).push({ id, ...received, at: this.#clock.now() });
     void this.#report(id, send, failure);
     const contact = to
