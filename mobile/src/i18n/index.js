@@ -9,6 +9,7 @@ import notifications from "./en/notifications";
 import offline from "./en/offline";
 import settings from "./en/settings";
 import switcher from "./en/switcher";
+import tickets from "./en/tickets";
 
 const en = {
   auth,
@@ -21,6 +22,7 @@ const en = {
   offline,
   settings,
   switcher,
+  tickets,
 };
 
 const i18n = createInstance();
