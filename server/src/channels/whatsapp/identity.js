@@ -38,12 +38,11 @@ export const recipientOf = (keys, phone) => {
 };
 
 /**
- * How a contact's `keys` change when they become the sender `to`: `{ added, removed }`. An old
- * number stops finding them, since it may pass to a stranger.
+ * How a contact's `keys` change when they become the sender `to`: `{ added, removed }`. A user id
+ * changes only with the number. The old number stops finding them, as it may pass to a stranger.
  */
 export const keysAfterMove = (contactId, keys, to) => {
-  const isNumber = (key) => key.startsWith(PHONE_KEY);
-  const old = to.keys.some(isNumber) ? keys.filter((k) => isNumber(k) && !to.keys.includes(k)) : [];
+  const old = keys.filter((key) => key.startsWith(PHONE_KEY) && !to.keys.includes(key));
   const markOf = (key) => `${GIVEN_UP_KEY}${contactId}:${key}`;
   return { added: [...to.keys, ...old.map(markOf)], removed: [...old, ...to.keys.map(markOf)] };
 };
