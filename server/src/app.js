@@ -1,49 +1,63 @@
 import fs from "node:fs/promises";
-import path from "node:path";
 import { openDatabase } from "./db/database.js";
 import { createBus } from "./platform/bus.js";
-import { createFileStore } from "./platform/fileStore.js";
+import { openFileStore } from "./platform/fileStore.js";
 import { createJobs } from "./platform/jobs.js";
 import { createLog } from "./platform/log.js";
+import { loadMasterKey } from "./platform/masterKey.js";
 import { importFolder } from "./platform/modules.js";
-import { loadSecrets } from "./platform/secrets.js";
+import { secretsFrom } from "./platform/secrets.js";
 import { joinCluster } from "./realtime/cluster.js";
+import { claimKey } from "./repositories/installation.js";
+
+const WRONG_KEY =
+  "SECRET_KEY: this database was set up with another key. Use the DATA_DIR that holds its " +
+  "secret.key, or set SECRET_KEY to that file's contents.";
+
+/** The database, the job queue and the files. */
+export const openStorage = async (config, { log = createLog(config.logLevel), inMemory } = {}) => {
+  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const database = await openDatabase(config, { log, inMemory });
+  const jobs = createJobs(database, log);
+  const workers = await importFolder(new URL("./workers/", import.meta.url));
+  await jobs.start(Object.assign({}, ...workers.map(({ queues }) => queues)));
+  return {
+    config,
+    log,
+    jobs,
+    workers,
+    db: database.db,
+    embedded: database.embedded,
+    files: await openFileStore(config),
+    close: async () => {
+      await jobs.stop();
+      await database.close();
+    },
+  };
+};
 
 /**
  * What every service takes as its first argument. It serves nothing by itself, so commands use
  * it too. Tests pass a `clock` that they move, their own `log`, or `inMemory`.
  */
-export const openApp = async (config, { clock = Date, log, inMemory = false } = {}) => {
-  log ??= createLog(config.logLevel);
-  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const secrets = await loadSecrets(config.dataDir);
-  const database = await openDatabase({
-    databaseUrl: config.databaseUrl,
-    directory: inMemory ? undefined : path.join(config.dataDir, "database"),
-    log,
-  });
-  const bus = createBus(log);
-  const jobs = createJobs(database, log);
-  const workers = await importFolder(new URL("./workers/", import.meta.url));
-  await jobs.start(Object.assign({}, ...workers.map(({ queues }) => queues)));
-  const leaveCluster = database.embedded ? null : await joinCluster(config, bus, log);
-
+export const openApp = async (config, { clock = Date, ...options } = {}) => {
+  const storage = await openStorage(config, options);
+  const secrets = secretsFrom(await loadMasterKey(config));
+  if (!(await claimKey(storage.db, secrets.sign("key check", "")))) {
+    await storage.close();
+    throw new Error(WRONG_KEY);
+  }
+  const bus = createBus(storage.log);
+  const leaveCluster = storage.embedded ? null : await joinCluster(config, bus, storage.log);
   return {
-    config,
+    ...storage,
     clock,
-    log,
     secrets,
     bus,
-    jobs,
-    workers,
-    db: database.db,
-    embedded: database.embedded,
-    files: createFileStore(config),
     listeners: await importFolder(new URL("./listeners/", import.meta.url)),
     close: async () => {
-      await jobs.stop();
+      await storage.close();
       await leaveCluster?.();
-      await database.close();
     },
   };
 };

@@ -13,6 +13,9 @@ const performHere = async (config, operation, input) => {
   }
 };
 
+export const print = (command, result, describe) =>
+  console.log(command.optsWithGlobals().json ? JSON.stringify(result) : describe(result));
+
 /**
  * Runs `operation(app, input, progress)` and prints its result, as JSON or through `describe`.
  * It may run inside the server, so its input and result are JSON and its paths absolute, and it
@@ -23,6 +26,6 @@ export const perform = async (command, operation, input, describe) => {
   const { result } =
     (!config.databaseUrl && (await performOnServer(config, operation.name, input, showProgress))) ||
     (await performHere(config, operation, input));
-  console.log(command.optsWithGlobals().json ? JSON.stringify(result) : describe(result));
+  print(command, result, describe);
   return result;
 };

@@ -1,3 +1,4 @@
+import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
@@ -44,8 +45,9 @@ const withPreparedStatements = (pool) => {
   };
 };
 
-/** PostgreSQL at `databaseUrl`, or else the embedded engine in `directory` (in memory without one). */
-export const openDatabase = async ({ databaseUrl, directory, log }) => {
+/** PostgreSQL at `databaseUrl`, or else the embedded engine. */
+export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = false }) => {
+  const directory = inMemory ? undefined : path.join(dataDir, "database");
   const engine = databaseUrl ? null : await startEmbeddedEngine({ directory, log });
   const pool = new pg.Pool({
     connectionTimeoutMillis: 20_000,

@@ -3,8 +3,9 @@ import { Migrator } from "kysely";
 
 const FOLDER = new URL("./migrations/", import.meta.url);
 
-const getMigrations = async () => {
-  const files = await fs.readdir(FOLDER);
+/** Each migration by its name, oldest first. */
+export const getMigrations = async () => {
+  const files = (await fs.readdir(FOLDER)).sort();
   const load = async (file) => [file.replace(/\.js$/, ""), await import(new URL(file, FOLDER))];
   return Object.fromEntries(await Promise.all(files.map(load)));
 };

@@ -15,6 +15,8 @@ export const TOPICS = {
   /** `[sessionId]` */
   sessionsEnded: "sessionsEnded",
   presence: "presence",
+  /** Some of the above may have been lost. Whatever was learnt from them must be read anew. */
+  gap: "gap",
 };
 
 export const ROOMS = {

@@ -1,24 +1,25 @@
-import { createReadStream, createWriteStream } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { pipeline } from "node:stream/promises";
+import { writeDurably } from "./durableFile.js";
 
-/** File contents by id, on the local disk. */
-export const createFileStore = ({ dataDir }) => {
+const onDisk = ({ dataDir }) => {
   const pathOf = (id) => path.join(dataDir, "files", id.slice(0, 2), id);
-  const remove = (id) => fs.rm(pathOf(id), { force: true });
   return {
-    remove,
-    /** `source` is a stream or any async iterable of bytes. Nothing is left behind if it throws. */
     write: async (id, source) => {
       await fs.mkdir(path.dirname(pathOf(id)), { recursive: true });
-      try {
-        await pipeline(source, createWriteStream(pathOf(id), { mode: 0o600, flush: true }));
-      } catch (error) {
-        await remove(id);
-        throw error;
-      }
+      await writeDurably(pathOf(id), source);
     },
-    read: async (id) => createReadStream(pathOf(id)),
+    read: async (id) => (await fs.open(pathOf(id))).createReadStream(),
+    remove: (id) => fs.rm(pathOf(id), { force: true }),
   };
 };
+
+/**
+ * File contents by id. `write(id, source)` takes any async iterable of bytes, and leaves nothing
+ * behind if it throws. `read(id)` gives a stream.
+ */
+export const openFileStore = async (config) =>
+  // Its library takes tens of megabytes, which other installations need not spend.
+  config.s3Bucket ? (await import("./bucket.js")).inBucket(config) : onDisk(config);
+
+export const isMissingFile = (error) => error.code === "ENOENT" || error.name === "NoSuchKey";

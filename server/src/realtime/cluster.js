@@ -1,34 +1,94 @@
+import { randomUUID } from "node:crypto";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 import { Server } from "socket.io";
+import { SECOND } from "#core/time";
+import { TOPICS } from "../platform/bus.js";
+import { repeat } from "../platform/repeat.js";
+
+const BEAT_MS = SECOND;
+const SILENCE_MS = 8 * SECOND;
+const GATHER_MS = 5;
+
+const IS_LISTENING = `select from pg_stat_activity
+  where application_name = $1 and state = 'idle' and query like 'LISTEN %'`;
+
+const openPool = (connectionString, name, onError) => {
+  // One connection listens and one publishes; with more, messages overtake each other.
+  const pool = new pg.Pool({
+    connectionString,
+    max: 2,
+    keepAlive: true,
+    connectionTimeoutMillis: 10 * SECOND,
+    query_timeout: 10 * SECOND,
+  });
+  pool.on("error", onError);
+  pool.on("connect", (client) => {
+    client.on("error", onError);
+    client.query("select set_config('application_name', $1, false)", [name]).catch(onError);
+    // The adapter never gives back a listener that has died, which would use up the pool.
+    client.on("end", () => {
+      if (client.listenerCount("notification") > 0 && !pool.ending) client.release(true);
+    });
+  });
+  return pool;
+};
+
+/** Calls `onLost` when a peer falls silent without a goodbye: it may have died in mid-sentence. */
+const watchPeers = (onLost) => {
+  const timers = new Map();
+  return (peerId, leaving) => {
+    clearTimeout(timers.get(peerId));
+    if (leaving) return timers.delete(peerId);
+    timers.set(peerId, setTimeout(() => timers.delete(peerId) && onLost(), SILENCE_MS).unref());
+  };
+};
 
 /** Carries the bus between the servers and commands that share one PostgreSQL. */
 export const joinCluster = async (config, bus, log) => {
-  // One connection listens and one publishes; with more, messages overtake each other.
-  const pool = new pg.Pool({ connectionString: config.databaseUrl, max: 2 });
-  const errorHandler = (err) => log.warn({ err }, "cluster link failed");
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", errorHandler));
+  const peerId = randomUUID();
+  const name = `team-inbox ${peerId}`;
+  let interrupted = false;
+  const errorHandler = (err) => {
+    if (!interrupted) log.warn({ err }, "cluster link failed");
+    interrupted = true;
+  };
+  const pool = openPool(config.databaseUrl, name, errorHandler);
   const peers = new Server({ adapter: createAdapter(pool, { errorHandler }) });
   const { adapter } = peers.of("/");
   await adapter.init();
 
-  peers.on("bus", (batch) => batch.forEach(([topic, payload]) => bus.receive(topic, payload)));
+  const heardFrom = watchPeers(() => bus.receive(TOPICS.gap));
+  peers.on("bus", (sender, batch, leaving) => {
+    heardFrom(sender, leaving);
+    for (const [topic, payload] of batch) bus.receive(topic, payload);
+  });
 
   let outgoing = [];
-  const flush = () => {
-    if (outgoing.length > 0) peers.serverSideEmit("bus", outgoing);
+  const flush = (leaving = false) => {
+    peers.serverSideEmit("bus", peerId, outgoing, leaving);
     outgoing = [];
   };
+  let gathering;
   bus.forwardTo((topic, payload) => {
-    if (outgoing.push([topic, payload]) === 1) setTimeout(flush, 5);
+    if (outgoing.push([topic, payload]) === 1) gathering = setTimeout(flush, GATHER_MS);
+  });
+
+  const stopBeating = repeat(log, "greeting other servers", BEAT_MS, async () => {
+    if (!interrupted) return flush();
+    const listening = await pool.query(IS_LISTENING, [name]).catch(errorHandler);
+    if (!listening?.rowCount) return;
+    interrupted = false;
+    bus.publish(TOPICS.gap);
   });
 
   return async () => {
+    await stopBeating();
     bus.forwardTo(() => {});
-    flush();
-    // Queued behind whatever is still being published.
-    await pool.query("select 1").catch(errorHandler);
+    clearTimeout(gathering);
+    flush(true);
+    // Twice, as a large batch takes two queries, and these queue behind them.
+    for (const _ of [1, 2]) await pool.query("select 1").catch(errorHandler);
     await adapter.close();
     await pool.end();
   };

@@ -4,7 +4,7 @@ import { notFound, Refusal } from "#core/refusal";
 import { id } from "#core/schemas/common";
 import { ROOMS, TOPICS } from "../platform/bus.js";
 import { importFolder } from "../platform/modules.js";
-import { requireMember, requireUser } from "../services/access.js";
+import { requireMember, requireSession, requireUser } from "../services/access.js";
 import { onCommand } from "./commands.js";
 import { presenceOf, trackPresence } from "./presence.js";
 
@@ -39,6 +39,20 @@ const welcome = (app, socket) => {
   if (businessId) joinBusiness(app, socket, businessId).catch(() => {});
 };
 
+/** After a gap, a removal or a sign-out may have gone unheard, like any event. */
+const recheck = async (app, socket) => {
+  const { member, sessionId } = socket.data;
+  try {
+    await (member
+      ? requireMember(app, { sessionId }, member.businessId)
+      : requireSession(app, sessionId));
+    socket.emit(EVENTS.resync);
+  } catch {
+    // The app connects again, and learns then what it may still do.
+    socket.conn.close();
+  }
+};
+
 const followBus = (app, io) => {
   const socketsOf = (userId) =>
     [...(io.sockets.adapter.rooms.get(ROOMS.user(userId)) ?? [])].map((socketId) =>
@@ -47,6 +61,9 @@ const followBus = (app, io) => {
   return [
     app.bus.subscribe(TOPICS.emit, (events) => {
       for (const { room, event, payload } of events) io.to(room).emit(event, payload);
+    }),
+    app.bus.subscribe(TOPICS.gap, async () => {
+      for (const socket of [...io.sockets.sockets.values()]) await recheck(app, socket);
     }),
     app.bus.subscribe(TOPICS.sessionsEnded, (sessionIds) => {
       if (sessionIds.length > 0) io.in(sessionIds.map(ROOMS.session)).disconnectSockets(true);

@@ -32,3 +32,6 @@ export const listUnclaimedFiles = (db, olderThan) =>
     .execute();
 
 export const deleteFile = (db, id) => db.deleteFrom("files").where("id", "=", id).execute();
+
+export const listFileIds = async (db) =>
+  (await db.selectFrom("files").select("id").execute()).map(({ id }) => id);

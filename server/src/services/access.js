@@ -28,7 +28,7 @@ export const issueAccessToken = async (app, session) =>
     .setExpirationTime(Math.floor((app.clock.now() + ACCESS_TOKEN_MS) / SECOND))
     .sign(await signingKey(app));
 
-/** Checks the token alone; the two functions below also check that its sign-in still stands. */
+/** Checks the token alone; the functions below also check that its sign-in still stands. */
 export const readAccessToken = async (app, token) => {
   const { payload } = await jwtVerify(token, await signingKey(app), {
     algorithms: ["HS256"],
@@ -39,9 +39,13 @@ export const readAccessToken = async (app, token) => {
   return { userId: payload.sub, sessionId: payload.sid };
 };
 
+export const requireSession = async (app, sessionId) => {
+  if (!(await findSession(app.db, sessionId))) throw signInAgain();
+};
+
 export const requireUser = async (app, token) => {
   const caller = await readAccessToken(app, token);
-  if (!(await findSession(app.db, caller.sessionId))) throw signInAgain();
+  await requireSession(app, caller.sessionId);
   return caller;
 };
 

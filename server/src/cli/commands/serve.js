@@ -1,6 +1,7 @@
 import { openApp } from "../../app.js";
 import { readConfig } from "../../platform/config.js";
 import { serveInForeground } from "../foreground.js";
+import { print } from "../perform.js";
 
 export const register = (program) =>
   program
@@ -8,7 +9,5 @@ export const register = (program) =>
     .description("run the API, sockets, jobs, the web app and the widget")
     .action(async (_, command) => {
       const { url } = await serveInForeground(await openApp(readConfig(process.env)));
-      console.log(
-        command.optsWithGlobals().json ? JSON.stringify({ url }) : `Team Inbox is at ${url}`,
-      );
+      print(command, { url }, () => `Team Inbox is at ${url}`);
     });

@@ -1,0 +1,37 @@
+import path from "node:path";
+import { openStorage } from "../../app.js";
+import { readConfig } from "../../platform/config.js";
+import { backUp } from "../../services/backups/backup.js";
+import { restore } from "../../services/backups/restore.js";
+import { perform, print } from "../perform.js";
+
+const describeBackup = ({ file, files, missingFiles }) =>
+  [
+    `Wrote ${file}, with ${files} stored files. It holds the secret key, so keep it safe.`,
+    ...missingFiles.map((id) => `File ${id} is not in storage, and was left out.`),
+  ].join("\n");
+
+const describeRestore = ({ createdAt }) => `Restored the backup of ${createdAt}.`;
+
+export const operations = { backUp };
+
+export const register = (program) => {
+  program
+    .command("backup")
+    .description("write the database, the files and the key to one file")
+    .argument("<file>")
+    .action((file, _, command) =>
+      perform(command, backUp, { file: path.resolve(file) }, describeBackup),
+    );
+
+  program
+    .command("restore")
+    .description("load a backup, with the server stopped")
+    .argument("<file>")
+    .option("--replace", "overwrite the data that is here")
+    .action(async (file, { replace }, command) => {
+      const storage = await openStorage(readConfig(process.env));
+      const result = await restore(storage, { file, replace }).finally(storage.close);
+      print(command, result, describeRestore);
+    });
+};
