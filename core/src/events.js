@@ -7,6 +7,7 @@ export const EVENTS = {
   pageChanged: "page:changed",
   presenceChanged: "presence:changed",
   resourceChanged: "resource:changed",
+  contactsErased: "contacts:erased",
   membershipsChanged: "memberships:changed",
   membershipSummary: "membership:summary",
   notification: "notification",

@@ -3,13 +3,12 @@ import { notFound } from "#core/refusal";
 import { MINUTE } from "#core/time";
 import * as web from "../../channels/web/visitors.js";
 import { ROOMS } from "../../platform/bus.js";
-import { deleteFile } from "../../repositories/files.js";
 import * as stored from "../../repositories/visitorChats.js";
 import { spendAttempt } from "../attempts.js";
 import { storeArrivals } from "../chats/ingest.js";
 import { reportStatuses } from "../chats/statuses.js";
 import { changeChats } from "../chats/work.js";
-import { requireFile } from "../files.js";
+import { discardFiles, requireFile } from "../files.js";
 import { markSeen } from "./presence.js";
 import { chatOf } from "./sessions.js";
 
@@ -84,8 +83,7 @@ export const receiveUpload = async (app, visitor, clientId, upload) => {
   await spendAttempt(app, `visitor uploads ${visitor.visitorId}`, UPLOAD_LIMIT);
   const attachment = await upload();
   if (await storeMessage(app, visitor, { clientId, attachments: [attachment] })) return;
-  await app.files.remove(attachment.id);
-  await deleteFile(app.db, attachment.id);
+  await discardFiles(app, [attachment]);
 };
 
 export const requireLinkedFile = async (app, { businessId, id }, link) => {

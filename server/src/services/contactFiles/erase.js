@@ -1,0 +1,60 @@
+import { EVENTS } from "#core/events";
+import { countryOf, storedPhone } from "#core/phones";
+import { badInput, notFound } from "#core/refusal";
+import { email, id } from "#core/schemas/common";
+import { visitorRoom, VISITORS_ERASED } from "../../channels/web/visitors.js";
+import { ROOMS, TOPICS } from "../../platform/bus.js";
+import * as stored from "../../repositories/contactFiles.js";
+import { lockConversationsOfContacts } from "../../repositories/conversations.js";
+import { findContactsByKeys } from "../../repositories/identities.js";
+import { changeChats } from "../chats/work.js";
+import { spellingsOf } from "../contacts/whatsappIdentity.js";
+import { discardFiles } from "../files.js";
+import { announceResource } from "../resources.js";
+import { requireBusiness } from "../team.js";
+
+/** Every way in which the business may know the person whose id, address or number this is. */
+const tracesOf = async (db, business, person, country) => {
+  const contactId = id.safeParse(person).data;
+  if (contactId) return { ids: [contactId] };
+  const address = email.safeParse(person).data;
+  if (address)
+    return { emails: [address], ids: await stored.listEnquirerIds(db, business.id, address) };
+  const phone = storedPhone(person, country ?? countryOf(business.channelNumber));
+  if (!phone) throw badInput("Give a contact's id, email address or full phone number.");
+  const { phones, keys } = spellingsOf(phone);
+  return { phones, ids: (await findContactsByKeys(db, business.id, keys)).map(({ id }) => id) };
+};
+
+const announce = (app, businessId, contacts, chats) => {
+  const ids = [...contacts, ...chats].map(({ id }) => id);
+  app.bus.emit(ROOMS.business(businessId), EVENTS.contactsErased, { businessId, ids });
+  for (const resource of ["contacts", "tickets", "campaigns"])
+    announceResource(app, businessId, resource);
+  app.bus.publish(TOPICS.inboxChanged, [businessId]);
+  const webChats = chats.filter(({ channel }) => channel === "web");
+  app.bus.publish(
+    VISITORS_ERASED,
+    webChats.map(({ threadKey }) => visitorRoom({ businessId, visitorId: threadKey })),
+  );
+};
+
+/** Removes the person's contacts, with their chats, messages, files, tickets and campaign rows. */
+export const erasePerson = async (app, { businessId, person, country }) => {
+  const traces = await tracesOf(app.db, await requireBusiness(app.db, businessId), person, country);
+  const { contacts, chats, files } = await changeChats(app, async (work) => {
+    const contacts = await stored.lockContactsKnownBy(work.tx, businessId, traces);
+    if (contacts.length === 0) throw notFound("contact");
+    const contactIds = contacts.map(({ id }) => id);
+    const chats = await lockConversationsOfContacts(work.tx, businessId, contactIds);
+    const files = await stored.deleteContacts(
+      work.tx,
+      contactIds,
+      chats.map(({ id }) => id),
+    );
+    work.onCommit(() => announce(app, businessId, contacts, chats));
+    return { contacts, chats, files };
+  });
+  await discardFiles(app, files);
+  return { contacts: contacts.length, conversations: chats.length, files: files.length };
+};
