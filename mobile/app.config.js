@@ -41,6 +41,7 @@ module.exports = {
     ],
     "@react-native-community/datetimepicker",
     "@sentry/react-native/expo",
+    "./plugins/notifications",
     [
       "expo-build-properties",
       // Notifee ships its Android core inside its package.

@@ -1,1 +1,2 @@
 import "./offline.js";
+import "./push.js";

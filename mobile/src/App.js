@@ -1,10 +1,13 @@
 import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PersistGate } from "redux-persist/integration/react";
 import { CrashBoundary } from "./components/CrashBoundary";
 import { ToastHost } from "./components/toast";
+import { pushGateway } from "./device/push/gateway";
+import { openPlace } from "./hooks/places";
 import { RootNavigator } from "./navigation/RootNavigator";
 import {
   devicePersistor,
@@ -18,14 +21,17 @@ import { ThemeProvider } from "./theme";
 // It stays until the stored theme and account are read, so that nothing flashes.
 SplashScreen.preventAutoHideAsync();
 
-const ThemedApp = () => (
-  <ThemeProvider choice={useDeviceSelector(selectTheme)}>
-    <CrashBoundary>
-      <RootNavigator />
-    </CrashBoundary>
-    <ToastHost />
-  </ThemeProvider>
-);
+const ThemedApp = () => {
+  useEffect(() => pushGateway.onOpen(openPlace), []);
+  return (
+    <ThemeProvider choice={useDeviceSelector(selectTheme)}>
+      <CrashBoundary>
+        <RootNavigator />
+      </CrashBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+};
 
 const App = () => (
   <GestureHandlerRootView style={{ flex: 1 }}>

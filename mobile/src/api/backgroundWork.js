@@ -3,6 +3,7 @@ import { followCrashSettings } from "./crashReports";
 import { keepFilesTidy } from "./files/tidy";
 import { syncInbox } from "./inbox/sync";
 import { syncMemberships } from "./memberships";
+import { receiveNotifications } from "./notifications";
 import { runOutbox } from "./outbox/run";
 import { keepCacheSaved, restoreCache } from "./savedCache";
 import { syncThreads } from "./thread/sync";
@@ -21,5 +22,6 @@ export const BACKGROUND_WORK = [
   syncThreads,
   runOutbox,
   followCrashSettings,
+  receiveNotifications,
   stayConnected,
 ];

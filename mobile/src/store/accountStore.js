@@ -1,12 +1,21 @@
 import { cacheSlice } from "./cache";
 import { draftsSlice } from "./drafts";
 import { inboxSlice } from "./inbox";
+import { notificationsSlice } from "./notifications";
 import { outboxSlice } from "./outbox";
 import { createPersistedStore } from "./persistedStore";
 import { traySlice } from "./tray";
 import { workspaceSlice } from "./workspace";
 
-const SLICES = [workspaceSlice, inboxSlice, draftsSlice, traySlice, outboxSlice, cacheSlice];
+const SLICES = [
+  workspaceSlice,
+  inboxSlice,
+  draftsSlice,
+  traySlice,
+  outboxSlice,
+  cacheSlice,
+  notificationsSlice,
+];
 
 /** Each account has a store of its own, so nothing of one can show under another. */
 export const createAccountStore = (accountKey) => createPersistedStore(accountKey, SLICES);

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { Avatar } from "../../components/Avatar";
 import { Card, Row } from "../../components/Card";
+import { DeviceNotifications } from "../../components/notifications/DeviceNotifications";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useAccount } from "../../hooks/useAccount";
@@ -21,6 +22,7 @@ export const SettingsScreen = () => {
         <ThemeSection />
         <BusinessSection />
         <NotificationsSection />
+        <DeviceNotifications />
         <SignOutButton />
         <Text variant="caption" tone="muted" className="text-center">
           {t("settings.about", {
