@@ -1,5 +1,6 @@
 import { catchUp, stayConnected } from "./connection";
 import { followCrashSettings } from "./crashReports";
+import { forgetErased } from "./erasures";
 import { keepFilesTidy } from "./files/tidy";
 import { syncInbox } from "./inbox/sync";
 import { syncMemberships } from "./memberships";
@@ -20,6 +21,7 @@ export const BACKGROUND_WORK = [
   syncMemberships,
   syncInbox,
   syncThreads,
+  forgetErased,
   runOutbox,
   followCrashSettings,
   receiveNotifications,

@@ -2,6 +2,7 @@ import * as z from "zod";
 import { Refusal } from "#core/refusal";
 import { handshake, historyRequest, page, receipt } from "../../channels/web/schemas.js";
 import { VISITOR_MESSAGES, visitorRoom, VISITORS_ERASED } from "../../channels/web/visitors.js";
+import { TOPICS } from "../../platform/bus.js";
 import { acknowledgeReplies, historyOf, reportPage } from "../../services/visitors/chat.js";
 import { forgetTabs, tabClosed, tabOpened } from "../../services/visitors/presence.js";
 import { requireVisitor } from "../../services/visitors/sessions.js";
@@ -63,6 +64,8 @@ export const attach = (app, io) => {
     app.bus.subscribe(VISITORS_ERASED, (rooms) => {
       for (const room of rooms) widgets.to(room).emit("erased");
     }),
+    // Replies may have been missed, and a widget catches up whenever it reconnects.
+    app.bus.subscribe(TOPICS.gap, () => widgets.sockets.forEach((socket) => socket.conn.close())),
     () => forgetTabs(app),
   ];
   return () => stops.forEach((stop) => stop());

@@ -18,12 +18,16 @@ const tracesOf = async (db, business, person, country) => {
   const contactId = id.safeParse(person).data;
   if (contactId) return { ids: [contactId] };
   const address = email.safeParse(person).data;
-  if (address)
-    return { emails: [address], ids: await stored.listEnquirerIds(db, business.id, address) };
+  const idsKeyedBy = async (keys) =>
+    (await findContactsByKeys(db, business.id, keys)).map(({ id }) => id);
+  if (address) {
+    const enquirers = await stored.listEnquirerIds(db, business.id, address);
+    return { emails: [address], ids: [...enquirers, ...(await idsKeyedBy([`email:${address}`]))] };
+  }
   const phone = storedPhone(person, country ?? countryOf(business.channelNumber));
   if (!phone) throw badInput("Give a contact's id, email address or full phone number.");
   const { phones, keys } = spellingsOf(phone);
-  return { phones, ids: (await findContactsByKeys(db, business.id, keys)).map(({ id }) => id) };
+  return { phones, ids: await idsKeyedBy(keys) };
 };
 
 const announce = (app, businessId, contacts, chats) => {

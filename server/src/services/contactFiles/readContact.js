@@ -1,6 +1,6 @@
 import { regexes } from "zod";
 import { contactIn } from "#core/schemas/contacts";
-import { shorten, storable } from "#core/text";
+import { shorten } from "#core/text";
 import { splitTags, unguardFormulas } from "./cells.js";
 
 const NOTHING = /^(#?n\/?a|null|none|nan|[-–—?]+)$/i;
@@ -15,12 +15,11 @@ class Unreadable {
   }
 }
 
-const cleanCell = (cell = "") =>
-  unguardFormulas(
-    storable(cell)
-      .trim()
-      .replace(/^="(.*)"$/, "$1"),
-  ).replace(/\r\n?/g, "\n");
+// Fixed-width exports pad with NULs, and `="0123"` is how a spreadsheet is made to keep a zero.
+const cleanCell = (cell = "") => {
+  const text = cell.replaceAll("\0", "").replace(/\r\n?/g, "\n").trim();
+  return unguardFormulas(text.replace(/^="(.*)"$/, "$1"));
+};
 
 const readFlag = (field, [text]) => {
   if (text === undefined) return undefined;
