@@ -78,7 +78,7 @@ describe("the conversation screen", { skip }, () => {
     await button(page, "Close").click();
     await button(page, "Reopen").click();
     await button(page, "Snooze").click();
-    await button(page, "1 hour").click();
+    await page.getByRole("button", { name: /^1 hour/ }).click();
     await button(page, "Reopen").waitFor();
     const { status, assigneeId } = await ana.chat(chat);
     assert.deepEqual([status, assigneeId], ["snoozed", ben.id]);

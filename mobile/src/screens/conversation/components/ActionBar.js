@@ -13,8 +13,8 @@ import { SnoozeChoices } from "../../../components/SnoozeChoices";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
+import { HandOverForm } from "../forms/lazy";
 import { useChatAction } from "../hooks/useChatAction";
-import { HandOverForm } from "./HandOverForm";
 
 const Assign = ({ conversation, act, disabled }) => (
   <AssignChoices
@@ -34,14 +34,14 @@ const Snooze = ({ conversation, act, disabled }) => (
 
 const SHEETS = { assign: Assign, handOver: HandOverForm, snooze: Snooze };
 
-export const ActionBar = ({ conversation, lastSeenMessageId }) => {
+export const ActionBar = ({ conversation, reading }) => {
   const { memberId, role } = useBusiness();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const { mutate: act, isPending } = useChatAction(conversation, lastSeenMessageId, closeSheet);
+  const { act, isPending } = useChatAction(conversation, reading, closeSheet);
   // Before the thread has loaded, nothing has been seen to act on.
   const disabled =
-    !useOnline() || isPending || (!lastSeenMessageId && Boolean(conversation.lastMessage));
+    !useOnline() || isPending || (!reading.lastSeenMessageId && Boolean(conversation.lastMessage));
   const SheetBody = SHEETS[sheet];
   const chip = (name, path) => ({
     label: t(`conversation.actions.${name}`),

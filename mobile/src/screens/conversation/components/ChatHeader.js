@@ -1,4 +1,5 @@
-import { View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { Pressable, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
 import { WindowBadge } from "../../../components/ChatBadges";
@@ -9,6 +10,7 @@ import { useClock } from "../../../hooks/useClock";
 import { useMembers } from "../../../hooks/useResource";
 import { t } from "../../../i18n";
 import { formatClock, formatDay } from "../../../i18n/format";
+import { ChatMenu } from "./ChatMenu";
 
 const useAssigneeWords = (assigneeId) => {
   const { memberId } = useBusiness();
@@ -23,11 +25,16 @@ const SnoozeBadge = ({ until }) => {
   return <Badge label={t("conversation.snoozedUntil", { day, time: formatClock(until) })} />;
 };
 
-const Identity = ({ conversation }) => {
+const Identity = ({ conversation, onPress }) => {
   const { contact, channel, assigneeId, status, snoozeUntil } = conversation;
   const place = [useBusiness().businessName, useAssigneeWords(assigneeId)];
   return (
-    <>
+    <Pressable
+      role="link"
+      accessibilityHint={t("conversation.menu.contact")}
+      onPress={onPress}
+      className="flex-1 flex-row items-center gap-1 active:opacity-70"
+    >
       <Avatar name={contact.name} channel={channel} size={42} />
       <View className="ml-2 flex-1 py-1.5">
         <Text role="heading" variant="message" weight="bold" numberOfLines={1}>
@@ -42,13 +49,26 @@ const Identity = ({ conversation }) => {
           {status === "snoozed" && <SnoozeBadge until={snoozeUntil} />}
         </View>
       </View>
-    </>
+    </Pressable>
   );
 };
 
-export const ChatHeader = ({ conversation, back }) => (
-  <View className={`min-h-[60px] flex-row items-center gap-1 pr-4 ${back ? "pl-1" : "pl-4"}`}>
-    {back && <BackButton />}
-    {conversation && <Identity conversation={conversation} />}
-  </View>
-);
+export const ChatHeader = ({ conversation, back }) => {
+  const navigation = useNavigation();
+  const openContact = () =>
+    navigation.navigate("ContactDetail", {
+      businessId: conversation.businessId,
+      contactId: conversation.contactId,
+    });
+  return (
+    <View className={`min-h-[60px] flex-row items-center gap-1 pr-1 ${back ? "pl-1" : "pl-4"}`}>
+      {back && <BackButton />}
+      {conversation && (
+        <>
+          <Identity conversation={conversation} onPress={openContact} />
+          <ChatMenu conversation={conversation} back={back} onContact={openContact} />
+        </>
+      )}
+    </View>
+  );
+};

@@ -1,53 +1,137 @@
 import { isSameDay } from "date-fns/isSameDay";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { FlatList, View } from "react-native";
+import { memo, useEffect, useRef } from "react";
+import { FlatList, Platform, useWindowDimensions, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Chip } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
 import { QueryState } from "../../../components/QueryState";
 import { ListSkeleton } from "../../../components/Skeleton";
 import { Text } from "../../../components/Text";
+import { useHeldScroll } from "../../../device/useHeldScroll";
 import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
 import { formatDay } from "../../../i18n/format";
-import { Message } from "./Message";
+import { Message } from "../messages/Message";
+
+// Within this of the newest message, the reader is still following the chat.
+const END_ZONE = 60;
+
+// In a browser, "on-drag" would also close the keyboard whenever the list moves by itself.
+const KEYBOARD_DISMISS = Platform.select({ ios: "interactive", android: "on-drag" });
+
+const keyOf = ({ clientId, id }) => clientId ?? id;
 
 const DaySeparator = ({ time }) => (
-  <Text variant="caption" tone="muted" className="py-2 text-center">
+  <Text variant="caption" tone="muted" className="py-2.5 text-center">
     {useClock((now) => formatDay(time, now))}
   </Text>
 );
 
-export const Thread = ({ conversationId, thread: { query, messages } }) => {
-  const renderItem = ({ item, index }) => {
-    const older = messages[index + 1];
-    return (
-      <View className="px-4 py-1">
-        {!(older && isSameDay(older.createdAt, item.createdAt)) && (
-          <DaySeparator time={item.createdAt} />
-        )}
-        <Message conversationId={conversationId} message={item} />
-      </View>
-    );
-  };
+const Row = memo(function Row({ message, startsDay, marked }) {
   return (
-    <View className="flex-1 overflow-hidden">
-      {messages.length === 0 ? (
-        <QueryState query={query}>
-          {() => <EmptyState icon={MessageCircle} title={t("conversation.empty")} />}
-        </QueryState>
+    <View>
+      {startsDay && <DaySeparator time={message.createdAt} />}
+      {marked ? (
+        <View
+          role="group"
+          aria-label={t("conversation.markedMessage")}
+          className="border-l-4 border-accentText bg-accent/10 py-2 pl-3 pr-4"
+        >
+          <Message message={message} />
+        </View>
       ) : (
-        <FlatList
-          inverted
-          data={messages}
-          keyExtractor={({ clientId, id }) => clientId ?? id}
-          renderItem={renderItem}
-          initialNumToRender={20}
-          tabIndex={0}
-          contentContainerStyle={{ paddingVertical: 8 }}
-          keyboardShouldPersistTaps="handled"
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-          ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rows={1} /> : null}
-        />
+        <View className="px-4 py-1">
+          <Message message={message} />
+        </View>
       )}
     </View>
   );
+});
+
+const Older = ({ query }) => {
+  if (query.isFetchingNextPage) return <ListSkeleton rows={1} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Button kind="link" label={t("conversation.loadOlder")} onPress={() => query.fetchNextPage()} />
+  );
 };
+
+/** Inverted, so that offset 0 is the newest message and older pages never move it. */
+const MessageList = ({ thread: { query, markedId }, reading: { messages, paused, setAtEnd } }) => {
+  const list = useRef(null);
+  const laidOut = useRef(false);
+  const { height: screenHeight } = useWindowDimensions();
+  const heldScroll = useHeldScroll(list, paused);
+
+  useEffect(() => {
+    if (!paused) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [paused]);
+
+  const renderItem = ({ item, index }) => {
+    const older = messages[index + 1];
+    return (
+      <Row
+        message={item}
+        startsDay={!(older && isSameDay(older.createdAt, item.createdAt))}
+        marked={Boolean(markedId) && item.id === markedId}
+      />
+    );
+  };
+
+  return (
+    <FlatList
+      ref={list}
+      inverted
+      role="log"
+      aria-label={t("conversation.messages")}
+      aria-live="off"
+      tabIndex={0}
+      data={messages}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      initialNumToRender={20}
+      windowSize={11}
+      contentContainerStyle={{ paddingVertical: 8 }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y <= END_ZONE)}
+      onContentSizeChange={(_, height) => {
+        // No scroll event says so for a list that has just appeared, or is too short to scroll.
+        if (!laidOut.current || height < screenHeight / 2) setAtEnd(true);
+        laidOut.current = true;
+      }}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={2}
+      ListFooterComponent={<Older query={query} />}
+      {...heldScroll}
+    />
+  );
+};
+
+const LatestPill = ({ reading: { newCount: count, showLatest } }) => (
+  <View aria-live="polite" className={`absolute bottom-1 ${count > 0 ? "self-center" : "right-3"}`}>
+    <Chip
+      icon={ArrowDown}
+      iconOnly={count === 0}
+      selected={count > 0}
+      label={t(count > 0 ? "conversation.newMessages" : "conversation.toLatest", { count })}
+      onPress={showLatest}
+    />
+  </View>
+);
+
+export const Thread = ({ thread, reading }) => (
+  <View className="flex-1 overflow-hidden">
+    {reading.messages.length === 0 ? (
+      <QueryState query={thread.query}>
+        {() => <EmptyState icon={MessageCircle} title={t("conversation.empty")} />}
+      </QueryState>
+    ) : (
+      <MessageList key={reading.jumps} thread={thread} reading={reading} />
+    )}
+    {reading.paused && <LatestPill reading={reading} />}
+  </View>
+);

@@ -1,26 +1,26 @@
-import { useIsFocused } from "@react-navigation/native";
-import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 import { putConversation } from "../../../api/inbox/cache";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
+import { useInView } from "./useInView";
 
 /** Clears the unread count of my own or an unassigned chat while it is being looked at. */
-export const useMarkRead = (conversation, lastSeenMessageId) => {
+export const useMarkRead = ({ id, unreadCount, assigneeId, lastSeq }, lastSeenMessageId) => {
   const { api, memberId } = useBusiness();
   const queryClient = useQueryClient();
-  const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const [onTop, online] = [useIsFocused(), useOnline()];
-  const { id, unreadCount, assigneeId } = conversation ?? {};
-  const due =
-    inForeground && onTop && online && unreadCount > 0 && (assigneeId ?? memberId) === memberId;
+  const readAtSeq = useRef(null);
+  const [inView, online] = [useInView(), useOnline()];
+  const mayRead = inView && online && (assigneeId ?? memberId) === memberId;
 
   useEffect(() => {
-    if (!due || !lastSeenMessageId) return;
+    if (unreadCount === 0) readAtSeq.current = lastSeq;
+    // Unread again with nothing new in it: someone marked it so on purpose.
+    if (!mayRead || !lastSeenMessageId || readAtSeq.current === lastSeq) return;
     api.post(`/conversations/${id}/read`, { lastSeenMessageId }).then(
       (read) => putConversation(queryClient, read),
       // The chat stays unread, which loses nothing.
       () => {},
     );
-  }, [due, id, lastSeenMessageId, api, queryClient]);
+  }, [mayRead, id, unreadCount, lastSeq, lastSeenMessageId, api, queryClient]);
 };

@@ -1,35 +1,41 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
-import { useSelector } from "react-redux";
-import { compareInThread } from "#core/messages";
-import { threadQuery } from "../../../api/thread/cache";
+import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { shallowEqual, useSelector } from "react-redux";
+import { forgetOlderPages, messagesIn, threadQuery } from "../../../api/thread/cache";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { selectSends } from "../../../store/outbox";
 
-const newestFirst = ({ pages }) => {
-  // A message that an event put on the first page can come again on an older one.
-  const byId = new Map(pages.flatMap(({ items }) => items.map((item) => [item.id, item])));
-  return [...byId.values()].sort((a, b) => compareInThread(b, a));
-};
-
-/** A chat's messages, newest first, led by those that are still in the outbox. */
-export const useThread = (conversationId) => {
-  const query = useInfiniteQuery({
-    ...threadQuery(useBusiness(), conversationId),
-    select: newestFirst,
-  });
-  const sends = useSelector(selectSends);
+/**
+ * A chat's `stored` messages and those still `unsent` in the outbox, each newest first. With a
+ * `messageId` they are those around it, until `leaveExcerpt`.
+ */
+export const useThread = (conversationId, messageId) => {
+  const business = useBusiness();
+  const queryClient = useQueryClient();
+  const [around, setAround] = useState(messageId);
+  const query = useInfiniteQuery(threadQuery(business, conversationId, around));
   const { data } = query;
-  const derived = useMemo(() => {
-    const stored = data ?? [];
+  // Offline, or with a link to a message that is gone, the latest ones are better than none.
+  if (around && !data && (query.isError || query.isPaused)) setAround(undefined);
+
+  const { businessId } = business;
+  useEffect(
+    () => () => forgetOlderPages(queryClient, businessId, conversationId),
+    [queryClient, businessId, conversationId],
+  );
+
+  const stored = useMemo(() => (data ? messagesIn(data) : []), [data]);
+  const sends = useSelector(
+    (state) => selectSends(state).filter((send) => send.conversationId === conversationId),
+    shallowEqual,
+  );
+  const unsent = useMemo(() => {
     const storedIds = new Set(stored.map(({ clientId }) => clientId));
-    const unsent = sends
-      .filter((send) => send.conversationId === conversationId && !storedIds.has(send.clientId))
+    return sends
+      .filter(({ clientId }) => !storedIds.has(clientId))
       .map((send) => ({ ...send, status: "queued" }))
       .reverse();
-    // A late message is placed by its time, so the last one stored need not be at the bottom.
-    const lastSeen = stored.reduce((last, next) => (next.seq > last.seq ? next : last), stored[0]);
-    return { messages: [...unsent, ...stored], lastSeenMessageId: lastSeen?.id ?? null };
-  }, [data, sends, conversationId]);
-  return { query, ...derived };
+  }, [stored, sends]);
+
+  return { query, stored, unsent, markedId: messageId, leaveExcerpt: () => setAround(undefined) };
 };

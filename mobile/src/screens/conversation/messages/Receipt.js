@@ -15,16 +15,20 @@ const TICKS = {
 };
 
 /** Who wrote a message and when, and how far a reply has got. */
-export const Receipt = ({ message: { direction, status, authorName, createdAt } }) => {
+export const Receipt = ({ message: { direction, status, authorName, createdAt, details } }) => {
   const isOut = direction === "out";
-  const author = isOut && authorName ? `${firstName(authorName)} · ` : "";
+  const facts = [
+    isOut && authorName && firstName(authorName),
+    formatClock(createdAt),
+    details?.edited && t("conversation.edited"),
+  ];
   return (
     <View className="flex-row items-center gap-1 px-1">
       <Text variant="caption" tone="muted">
-        {status === "queued" ? t("conversation.status.queued") : author + formatClock(createdAt)}
+        {status === "queued" ? t("conversation.status.queued") : facts.filter(Boolean).join(" · ")}
       </Text>
       {isOut && TICKS[status] && (
-        <View role="img" aria-label={t(`conversation.status.${status}`)}>
+        <View accessible role="img" aria-label={t(`conversation.status.${status}`)}>
           <Icon size={15} {...TICKS[status]} />
         </View>
       )}

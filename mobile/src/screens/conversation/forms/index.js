@@ -1,0 +1,2 @@
+export { HandOverForm } from "./HandOverForm";
+export { LinkButtonForm } from "./LinkButtonForm";
