@@ -10,6 +10,7 @@ const FRESH_MS = 30 * SECOND;
 export const audienceOf = perApp((app) => {
   const teams = new Map();
   app.bus.subscribe(TOPICS.memberChanged, ({ businessId }) => teams.delete(businessId));
+  app.bus.subscribe(TOPICS.gap, () => teams.clear());
   app.bus.subscribe(TOPICS.devicesChanged, (businessIds) =>
     businessIds.forEach((businessId) => teams.delete(businessId)),
   );
