@@ -47,6 +47,16 @@ export const newContactBody = needingOnlyName(fieldsWith(typedPhone));
 
 export const contactChangesBody = newContactBody.partial();
 
+/** The app's form, in which the tags are one line with commas between them. */
+export const contactForm = newContactBody.omit({ optedOut: true }).extend({
+  tags: z.string().transform((line, context) => {
+    const typed = line.split(",").filter((text) => text.trim());
+    const { data, error } = newContactBody.shape.tags.safeParse(typed);
+    if (error) context.addIssue(error.issues[0].message);
+    return data;
+  }),
+});
+
 export const contactsQuery = z.object({
   q: z.string().trim().max(200).optional(),
   tag: z.string().trim().toLowerCase().max(100).optional(),

@@ -1,27 +1,37 @@
 import { createInstance } from "i18next";
 import auth from "./en/auth";
+import campaigns from "./en/campaigns";
 import chat from "./en/chat";
 import common from "./en/common";
+import contacts from "./en/contacts";
 import conversation from "./en/conversation";
 import files from "./en/files";
 import inbox from "./en/inbox";
+import manage from "./en/manage";
 import notifications from "./en/notifications";
 import offline from "./en/offline";
+import reports from "./en/reports";
 import settings from "./en/settings";
 import switcher from "./en/switcher";
+import templates from "./en/templates";
 import tickets from "./en/tickets";
 
 const en = {
   auth,
+  campaigns,
   chat,
   common,
+  contacts,
   conversation,
   files,
   inbox,
+  manage,
   notifications,
   offline,
+  reports,
   settings,
   switcher,
+  templates,
   tickets,
 };
 

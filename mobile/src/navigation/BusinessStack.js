@@ -7,6 +7,7 @@ import { useAccount } from "../hooks/useAccount";
 import { ConversationScreen } from "../screens/conversation/ConversationScreen";
 import { selectActiveBusinessId } from "../store/workspace";
 import { BusinessScope } from "./BusinessScope";
+import { ContactDetailScreen } from "./ContactsStack";
 import { Container } from "./Container";
 import { linking } from "./linking";
 import { NO_HEADER } from "./stacks";
@@ -32,6 +33,11 @@ export const BusinessStack = () => {
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inItsBusiness}>
         <Stack.Screen name="Tabs" component={Tabs} initialParams={firstParams} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen
+          name="ContactDetail"
+          component={ContactDetailScreen}
+          getId={({ params }) => params.contactId}
+        />
       </Stack.Navigator>
     </Container>
   );

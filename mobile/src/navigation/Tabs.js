@@ -3,7 +3,9 @@ import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { useBusiness } from "../hooks/useBusiness";
 import { businessOpened } from "../store/workspace";
+import { ContactsStack } from "./ContactsStack";
 import { InboxRoute } from "./InboxRoute";
+import { ManageStack } from "./ManageStack";
 import { SettingsStack } from "./SettingsStack";
 import { NO_HEADER } from "./stacks";
 import { TabBar } from "./TabBar";
@@ -20,7 +22,9 @@ export const Tabs = () => {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
       <Tab.Screen name="Inbox" component={InboxRoute} />
+      <Tab.Screen name="Contacts" component={ContactsStack} />
       <Tab.Screen name="Tickets" component={TicketsStack} />
+      <Tab.Screen name="Manage" component={ManageStack} />
       <Tab.Screen name="Settings" component={SettingsStack} />
     </Tab.Navigator>
   );

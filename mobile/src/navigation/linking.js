@@ -1,6 +1,8 @@
 import { getStateFromPath } from "@react-navigation/native";
 import * as Linking from "expo-linking";
 import { routesTo } from "../hooks/places";
+import { contactsLinks } from "./ContactsStack";
+import { manageLinks } from "./ManageStack";
 import { settingsLinks } from "./SettingsStack";
 import { ticketsLinks } from "./TicketsStack";
 
@@ -8,17 +10,25 @@ const config = {
   screens: {
     Tabs: {
       path: "b/:businessId",
-      screens: { Inbox: "inbox", Tickets: ticketsLinks, Settings: settingsLinks },
+      screens: {
+        Inbox: "inbox",
+        Contacts: contactsLinks,
+        Tickets: ticketsLinks,
+        Manage: manageLinks,
+        Settings: settingsLinks,
+      },
     },
     Conversation: "b/:businessId/chat/:conversationId",
+    ContactDetail: "b/:businessId/contact/:contactId",
   },
 };
 
-/** From a linked chat, Back leads to that business's Inbox. */
+/** From a linked chat or contact, Back leads to that business's Inbox. */
 const withInboxBeneath = (path, options) => {
   const state = getStateFromPath(path, options);
   const [route] = state?.routes ?? [];
-  return route?.name === "Conversation" ? { routes: routesTo(route.params) } : state;
+  if (!route || route.name === "Tabs") return state;
+  return { routes: [...routesTo({ businessId: route.params.businessId }), route] };
 };
 
 export const linking = {

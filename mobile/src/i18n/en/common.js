@@ -29,5 +29,11 @@ export default {
   span: { minutes: "{{amount}} m", hours: "{{amount}} h", days: "{{amount}} d" },
   roles: { admin: "Admin", agent: "Agent" },
   channels: { whatsapp: "WhatsApp", web: "Web", email: "Email" },
-  tabs: { Inbox: "Inbox", Tickets: "Tickets", Settings: "Settings" },
+  tabs: {
+    Inbox: "Inbox",
+    Contacts: "Contacts",
+    Tickets: "Tickets",
+    Manage: "Manage",
+    Settings: "Settings",
+  },
 };

@@ -15,8 +15,9 @@ import { forgetOtherNumbers, spellingsOf } from "./whatsappIdentity.js";
 
 const readPhone = (business, typed) => {
   const { data, error } = contactIn(countryOf(business.channelNumber)).shape.phone.safeParse(typed);
-  if (error) throw badInput(`phone: ${error.issues[0].message}`);
-  return data;
+  if (!error) return data;
+  const [{ message }] = error.issues;
+  throw badInput(`phone: ${message}`, { field: "phone", message });
 };
 
 const refuseDuplicate = async (tx, { id, businessId }, { phone, email }) => {

@@ -1,0 +1,24 @@
+import { useBusiness } from "../hooks/useBusiness";
+import { AdminsOnlyScreen } from "../screens/manage/AdminsOnlyScreen";
+import { lazyScreen } from "./lazyScreen";
+import { stackOf } from "./stacks";
+
+const screens = () => import("./manageScreens");
+
+const AdminStack = stackOf({
+  ManageHome: lazyScreen(screens, "ManageHome"),
+  TemplateEditor: lazyScreen(screens, "TemplateEditorScreen"),
+});
+
+/** An agent has no such tab, but may follow a link here, or lose the admin role while here. */
+export const ManageStack = (props) =>
+  useBusiness().role === "admin" ? <AdminStack /> : <AdminsOnlyScreen {...props} />;
+
+export const manageLinks = {
+  path: "manage",
+  initialRouteName: "ManageHome",
+  screens: {
+    ManageHome: ":section?",
+    TemplateEditor: "templates/edit/:templateId?",
+  },
+};

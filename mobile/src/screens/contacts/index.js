@@ -1,0 +1,3 @@
+export { AddContactScreen } from "./AddContactScreen";
+export { ContactDetailScreen } from "./ContactDetailScreen";
+export { ContactsScreen } from "./ContactsScreen";
