@@ -13,10 +13,12 @@ const GATHER_MS = 5;
 const IS_LISTENING = `select from pg_stat_activity
   where application_name = $1 and state = 'idle' and query like 'LISTEN %'`;
 
-const openPool = (connectionString, name, onError) => {
+const openPool = (databaseUrl, name, onError) => {
+  const url = new URL(databaseUrl);
+  url.searchParams.set("application_name", name);
   // One connection listens and one publishes; with more, messages overtake each other.
   const pool = new pg.Pool({
-    connectionString,
+    connectionString: url.href,
     max: 2,
     keepAlive: true,
     connectionTimeoutMillis: 10 * SECOND,
@@ -25,7 +27,6 @@ const openPool = (connectionString, name, onError) => {
   pool.on("error", onError);
   pool.on("connect", (client) => {
     client.on("error", onError);
-    client.query("select set_config('application_name', $1, false)", [name]).catch(onError);
     // The adapter never gives back a listener that has died, which would use up the pool.
     client.on("end", () => {
       if (client.listenerCount("notification") > 0 && !pool.ending) client.release(true);
