@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { MEMBERSHIPS_KEY } from "../api/keys";
 import { CrashBoundary } from "../components/CrashBoundary";
+import { NotificationBanner } from "../components/notifications/NotificationBanner";
 import { navigationRef, openPendingPlace, openPlace } from "../hooks/places";
 import { useAccount } from "../hooks/useAccount";
 import { ConversationScreen } from "../screens/conversation/ConversationScreen";
@@ -9,11 +10,16 @@ import { selectActiveBusinessId } from "../store/workspace";
 import { BusinessScope } from "./BusinessScope";
 import { ContactDetailScreen } from "./ContactsStack";
 import { Container } from "./Container";
+import { lazyScreen } from "./lazyScreen";
 import { linking } from "./linking";
 import { NO_HEADER } from "./stacks";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator();
+
+const notifications = () => import("../screens/notifications");
+const NotificationSettings = lazyScreen(notifications, "NotificationSettingsScreen");
+const NotificationDecisions = lazyScreen(notifications, "DecisionsScreen");
 
 const inItsBusiness = ({ route, children }) => (
   <CrashBoundary onBack={() => openPlace({ businessId: route.params.businessId })}>
@@ -38,7 +44,10 @@ export const BusinessStack = () => {
           component={ContactDetailScreen}
           getId={({ params }) => params.contactId}
         />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettings} />
+        <Stack.Screen name="NotificationDecisions" component={NotificationDecisions} />
       </Stack.Navigator>
+      <NotificationBanner />
     </Container>
   );
 };

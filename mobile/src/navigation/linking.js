@@ -19,6 +19,8 @@ const config = {
       },
     },
     Conversation: "b/:businessId/chat/:conversationId",
+    NotificationSettings: "b/:businessId/notifications",
+    NotificationDecisions: "b/:businessId/notifications/decisions",
     ContactDetail: "b/:businessId/contact/:contactId",
   },
 };
