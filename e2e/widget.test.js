@@ -131,7 +131,7 @@ describe("the website widget", { skip }, () => {
     await page.getByText("We can follow up at lena@example.com").waitFor();
     assert.equal((await firstChat()).contact.name, "Lena");
 
-    await press("Shift+Tab", "Shift+Tab", "Shift+Tab", "Shift+Tab", "Enter");
+    await press(...Array(5).fill("Shift+Tab"), "Enter");
     assert.deepEqual(await accessibilityProblems(page), []);
     const { x, y, width, height } = await page.getByRole("dialog").boundingBox();
     assert.ok(x >= 0 && y >= 0 && x + width <= 320 && y + height <= 568);
@@ -157,7 +157,7 @@ describe("the website widget", { skip }, () => {
     assert.equal(await button(page, "Earlier messages").count(), 0);
   });
 
-  it("brings a posted form to the open Tickets tab, with its markup as text", async (t) => {
+  it("brings a posted form to the open Tickets tab, and shows markup as text", async (t) => {
     const { ben, business, page } = await visitShop(t, "/contact");
     const app = await stage.open(ben, { path: `/b/${business.id}/tickets` });
     await app.getByText("No open tickets").waitFor();
@@ -179,6 +179,21 @@ describe("the website widget", { skip }, () => {
       .filter({ visible: true })
       .first()
       .waitFor();
+    assert.equal(await app.locator("img[src=x]").count(), 0);
+
+    await page.getByRole("link", { name: "Back to the website" }).click();
+    await page.evaluate((markup) => {
+      history.pushState({}, "", `/${markup}`);
+      document.title = `Title ${markup}`;
+    }, MARKUP);
+    await button(page, "Open chat").click();
+    await say(page, `Said ${MARKUP}`);
+    const chat = await until(async () =>
+      (await ben.view("waiting")).find(({ channel }) => channel === "web"),
+    );
+    await app.goto(`${stage.world.url}/b/${business.id}/chat/${chat.id}`);
+    for (const text of [`Title ${MARKUP}`, `Said ${MARKUP}`, "/%3Cimg"])
+      await app.getByText(text).filter({ visible: true }).first().waitFor();
     assert.equal(await app.locator("img[src=x]").count(), 0);
     assert.deepEqual(app.problems, []);
   });

@@ -125,6 +125,16 @@ describe("contact files", () => {
     assert.deepEqual(await load(file), { ...first, added: 0, unchanged: 1 });
   });
 
+  it("knows a person again in a later batch, and exports every page", async () => {
+    const { business, load } = await newTeam();
+    const rows = Array.from({ length: 2100 }, (_, index) => `07400 ${100000 + index}`);
+    const { added, skipped } = await load(["Phone", ...rows, rows[0]].join("\n"));
+    assert.equal(added, 2100);
+    assert.deepEqual(skipped, [{ row: 2102, reason: "It is the same person as row 2." }]);
+    const { csv } = await exportContacts(world.app, business.id);
+    assert.equal(new Set(parse(csv, { bom: true, from: 2 }).map(([, phone]) => phone)).size, 2100);
+  });
+
   it("refuses a file that it cannot read whole, and stores none of it", async () => {
     const { load, contacts } = await newTeam();
     await assert.rejects(load('Name,Phone\nAnn,07400 123451\n"Bob,07400 123452'), /Row 3: a quote/);

@@ -16,8 +16,11 @@ const Chat = (props) => {
     h(Thread, props),
     h("p", { class: "status", role: "status" }, offline ? "Reconnecting…" : notice),
     messages.length > 0 &&
-      !leftEmail &&
-      h("button", { class: "link", onClick: () => chat.setForm("details") }, FORMS.details.title),
+      h(
+        "button",
+        { class: "link", onClick: () => chat.setForm("details") },
+        leftEmail ? "Change your email" : FORMS.details.title,
+      ),
     h(Composer, props),
   );
 };
