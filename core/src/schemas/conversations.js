@@ -39,7 +39,10 @@ const bulkItems = z.array(seenBody.extend({ id })).min(1).max(LIMITS.bulkConvers
 export const bulkBody = z.discriminatedUnion("action", [
   z.object({ action: z.literal("assign"), items: bulkItems, assigneeId: id.nullable() }),
   z.object({ action: z.literal("snooze"), items: bulkItems, snoozeUntil: instant }),
-  z.object({ action: z.literal("close"), items: bulkItems }),
+  z.object({
+    action: z.enum(["takeOver", "close", "reopen", "read", "markUnread"]),
+    items: bulkItems,
+  }),
 ]);
 
 export const linkButton = z.object({

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { FlatList, RefreshControl } from "react-native";
+import { FlatList } from "react-native";
 import { useColors } from "../theme";
 import { QueryState } from "./QueryState";
+import { RefreshControl } from "./RefreshControl";
 import { ListSkeleton } from "./Skeleton";
 
 /** A query's items with every state of a list: loading, failed, empty, paging and refreshing. */

@@ -1,7 +1,7 @@
 import { EVENTS } from "#core/events";
-import { businessKey, MEMBERSHIPS_KEY } from "../keys";
+import { businessKey } from "../keys";
 import { LIVE } from "../live";
-import { newestHeard, putConversation, reapplyHeard } from "./cache";
+import { forgetHeard, putConversation, reapplyHeard } from "./cache";
 
 const RECOUNT_DELAY_MS = 150;
 
@@ -10,12 +10,11 @@ export const syncInbox = ({ live, queryClient }) => {
   const pending = new Map();
 
   const recount = (businessId) => {
-    const keys = [businessKey(businessId, "counts"), MEMBERSHIPS_KEY];
+    const queryKey = businessKey(businessId, "counts");
     pending.delete(businessId);
     // An answer that is on its way may predate the change, so ask again after it.
-    if (keys.some((queryKey) => queryClient.isFetching({ queryKey })))
-      return recountSoon(businessId);
-    for (const queryKey of keys) queryClient.invalidateQueries({ queryKey });
+    if (queryClient.isFetching({ queryKey })) recountSoon(businessId);
+    else queryClient.invalidateQueries({ queryKey });
   };
 
   const recountSoon = (businessId) => {
@@ -28,7 +27,7 @@ export const syncInbox = ({ live, queryClient }) => {
       putConversation(queryClient, conversation);
       recountSoon(businessId);
     }),
-    live.on(LIVE.joined, () => newestHeard(queryClient).clear()),
+    live.on(LIVE.joined, () => forgetHeard(queryClient)),
     queryClient.getQueryCache().subscribe(({ action, query }) => {
       if (action?.type === "success" && !action.manual) reapplyHeard(queryClient, query);
     }),

@@ -1,52 +1,93 @@
-import { useNavigation } from "@react-navigation/native";
-import Inbox from "lucide-react-native/icons/inbox";
+import { useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { View } from "react-native";
-import { EmptyState } from "../../components/EmptyState";
-import { QueryList } from "../../components/QueryList";
+import { primeConversation } from "../../api/inbox/cache";
+import { NotificationOffer } from "../../components/notifications/NotificationOffer";
 import { SearchField } from "../../components/SearchField";
-import { useBusiness } from "../../hooks/useBusiness";
-import { useMembers } from "../../hooks/useResource";
+import { Text } from "../../components/Text";
 import { t } from "../../i18n";
-import { ConversationRow } from "./components/ConversationRow";
+import { ChoiceSheet } from "./components/ChoiceSheet";
+import { ConversationList } from "./components/ConversationList";
+import { ActiveFilters, FilterButton } from "./components/Filters";
+import { AwayBanner, InboxMenu } from "./components/InboxMenu";
+import { SelectionBar } from "./components/SelectionBar";
 import { ViewTabs } from "./components/ViewTabs";
 import { useInbox } from "./hooks/useInbox";
+import { useListActions } from "./hooks/useListActions";
+import { useSelection } from "./hooks/useSelection";
 
-export const InboxScreen = () => {
-  const navigation = useNavigation();
-  const { businessId } = useBusiness();
-  const { view, chooseView, counts, list, typed, setTyped, searching } = useInbox();
-  const members = useMembers().data;
-  const showing = searching ? "search" : view;
+const Finder = ({ inbox: { view, counts, filters, typed, q, ...inbox } }) => (
+  <>
+    <View className="px-4 pb-2.5">
+      <SearchField
+        label={t("inbox.search")}
+        value={typed}
+        onChange={inbox.type}
+        end={<FilterButton filters={filters} onChange={inbox.chooseFilters} />}
+      />
+    </View>
+    {q ? (
+      <Text variant="caption" tone="muted" className="px-5 pb-1">
+        {t("inbox.searchScope")}
+      </Text>
+    ) : (
+      <ViewTabs
+        current={view}
+        counts={counts}
+        assignee={filters.assignee}
+        onChoose={inbox.chooseView}
+      />
+    )}
+  </>
+);
+
+/**
+ * `onOpen({ conversationId, messageId })` shows a chat. Beside an open chat, `currentId` is its id,
+ * and `onPutAway(ids)` asks for any of those chats to be hidden.
+ */
+export const InboxScreen = ({ header: Header, currentId, onOpen, onPutAway }) => {
+  const queryClient = useQueryClient();
+  const inbox = useInbox();
+  const selection = useSelection(inbox.list.data);
+  const stopSelecting = selection.stop;
+  const { act, asking, stopAsking } = useListActions(
+    useCallback(
+      (action, chats) => {
+        stopSelecting();
+        // A chat that stayed in sight would be read again at once.
+        if (action === "markUnread") onPutAway(chats.map(({ id }) => id));
+      },
+      [stopSelecting, onPutAway],
+    ),
+  );
   const open = useCallback(
-    (conversationId) => navigation.navigate("Conversation", { businessId, conversationId }),
-    [navigation, businessId],
+    (chat) => {
+      primeConversation(queryClient, chat);
+      onOpen({ conversationId: chat.id, messageId: chat.match?.messageId });
+    },
+    [queryClient, onOpen],
   );
 
   return (
     <>
-      <View className="px-4 pb-2.5">
-        <SearchField label={t("inbox.search")} value={typed} onChange={setTyped} />
-      </View>
-      {!searching && <ViewTabs current={view} counts={counts} onChoose={chooseView} />}
-      <QueryList
-        key={`${businessId} ${showing}`}
-        query={list}
-        renderRow={(row) => (
-          <ConversationRow
-            conversation={row}
-            assigneeName={members?.find(({ id }) => id === row.assigneeId)?.displayName}
-            onOpen={open}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon={Inbox}
-            title={t(`inbox.empty.${showing}.title`)}
-            hint={t(`inbox.empty.${showing}.hint`)}
-          />
-        }
+      <Header end={<InboxMenu onSelect={selection.start} onRefresh={inbox.refresh} />} />
+      <AwayBanner />
+      <NotificationOffer />
+      {selection.active ? (
+        <SelectionBar selection={selection} onAct={act} />
+      ) : (
+        <Finder inbox={inbox} />
+      )}
+      <ActiveFilters filters={inbox.filters} onChange={inbox.chooseFilters} />
+      <ConversationList
+        key={JSON.stringify([inbox.view, inbox.q, inbox.filters])}
+        inbox={inbox}
+        selection={selection}
+        currentId={currentId}
+        onOpen={open}
+        onAct={act}
       />
+      {asking && <ChoiceSheet {...asking} onAct={act} onClose={stopAsking} />}
     </>
   );
 };

@@ -48,7 +48,12 @@ export default (http, app) => {
 
   http.post(
     "/conversations/bulk",
-    { schema: { summary: "Assign, snooze or close several chats", body: schemas.bulkBody } },
+    {
+      schema: {
+        summary: "Act on several chats, each with its own outcome",
+        body: schemas.bulkBody,
+      },
+    },
     async ({ member, body }) => wholeList(await actOnMany(app, member, body)),
   );
 };

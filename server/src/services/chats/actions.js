@@ -97,7 +97,8 @@ export const actOnMany = async (app, actor, { action, items, ...input }) => {
         results.push({ id, chat });
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        results.push({ id, error: { code: error.code, message: error.message } });
+        const { code, message, details } = error;
+        results.push({ id, error: { code, message, details } });
       }
     }
     return results;

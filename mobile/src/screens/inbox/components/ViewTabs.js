@@ -2,9 +2,17 @@ import { Pressable, ScrollView, View } from "react-native";
 import { VIEWS } from "#core/views";
 import { Text } from "../../../components/Text";
 import { t } from "../../../i18n";
-import { formatCount } from "../../../i18n/format";
+import { firstName, formatCount } from "../../../i18n/format";
+import { useNameOf } from "../hooks/useNameOf";
 
-export const ViewTabs = ({ current, counts, onChoose }) => (
+/** Mine goes by another name while it shows other people's chats. */
+const ViewName = ({ view, assignee }) => {
+  const nameOf = useNameOf();
+  if (view !== "mine" || !assignee) return t(`inbox.views.${view}`);
+  return assignee === "everyone" ? t("inbox.views.everyone") : firstName(nameOf(assignee));
+};
+
+export const ViewTabs = ({ current, counts, assignee, onChoose }) => (
   <View>
     <ScrollView
       horizontal
@@ -14,7 +22,6 @@ export const ViewTabs = ({ current, counts, onChoose }) => (
       <View role="tablist" className="grow flex-row gap-1.5 px-4 pb-1">
         {VIEWS.map((view) => {
           const selected = view === current;
-          const name = t(`inbox.views.${view}`);
           const count = counts ? formatCount(counts[view]) : "–";
           return (
             <Pressable
@@ -28,7 +35,7 @@ export const ViewTabs = ({ current, counts, onChoose }) => (
                 {count}
               </Text>
               <Text variant="caption" weight="semibold" tone={selected ? "onAccent" : "muted"}>
-                {name}
+                <ViewName view={view} assignee={assignee} />
               </Text>
             </Pressable>
           );

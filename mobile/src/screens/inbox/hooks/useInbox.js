@@ -1,41 +1,48 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { countsQuery, viewQuery } from "../../../api/inbox/cache";
+import { countsQuery, rowsOf, searchQuery, viewQuery } from "../../../api/inbox/queries";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useDebounced } from "../../../hooks/useDebounced";
-import { usePagedResource } from "../../../hooks/useResource";
-import { selectView, viewChosen } from "../../../store/inbox";
+import * as stored from "../../../store/inbox";
 
-// A chat that moved while pages were loading can be in two of them.
-const distinctRows = ({ pages }) => [
-  ...new Map(pages.flatMap(({ items }) => items).map((row) => [row.id, row])).values(),
-];
+const SCREENFUL = 12;
 
+/** The view, filters and search that the person chose for this business, and what they show. */
 export const useInbox = () => {
   const business = useBusiness();
   const { businessId } = business;
   const dispatch = useDispatch();
-  const view = useSelector((state) => selectView(state, businessId));
-  const [typed, setTyped] = useState("");
-  const q = useDebounced(typed.trim());
+  const view = useSelector((state) => stored.selectView(state, businessId));
+  const filters = useSelector((state) => stored.selectFilters(state, businessId));
+  const typed = useSelector((state) => stored.selectSearch(state, businessId));
+  const settled = useDebounced(typed.trim());
+  const q = typed.trim() && settled;
 
-  const counts = useQuery(countsQuery(business));
-  const rows = useInfiniteQuery({ ...viewQuery(business, view), select: distinctRows });
-  const hits = usePagedResource(
-    "search",
-    "/conversations",
-    { q },
-    { enabled: q !== "", gcTime: 0 },
-  );
+  const counts = useQuery(countsQuery(business, filters));
+  const list = useInfiniteQuery({
+    ...(q ? searchQuery(business, q, filters) : viewQuery(business, view, filters)),
+    select: rowsOf,
+  });
+
+  // Closing a whole page of chats leaves nothing to scroll, and so nothing to ask for the next.
+  const { data: rows, hasNextPage, fetchStatus, isError, fetchNextPage } = list;
+  const runsShort = hasNextPage && rows.length < SCREENFUL && fetchStatus === "idle" && !isError;
+  useEffect(() => void (runsShort && fetchNextPage()), [runsShort, fetchNextPage]);
+
+  // A view that is wholly loaded is its own count, a moment before the server's arrives.
+  const isWhole = !q && rows && !hasNextPage && !list.isStale;
 
   return {
     view,
+    filters,
     typed,
-    setTyped,
-    searching: q !== "",
-    counts: counts.data,
-    list: q ? hits : rows,
-    chooseView: (next) => dispatch(viewChosen({ businessId, view: next })),
+    q,
+    list,
+    counts: counts.data && isWhole ? { ...counts.data, [view]: rows.length } : counts.data,
+    refresh: () => Promise.all([list.refetch(), counts.refetch()]),
+    chooseView: (next) => dispatch(stored.viewChosen({ businessId, view: next })),
+    chooseFilters: (next) => dispatch(stored.filtersChosen({ businessId, filters: next })),
+    type: (text) => dispatch(stored.searchTyped({ businessId, text })),
   };
 };

@@ -1,0 +1,69 @@
+import X from "lucide-react-native/icons/x";
+import { Pressable, ScrollView, View } from "react-native";
+import { LIMITS } from "#core/limits";
+import { Button, IconButton } from "../../../components/Button";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { useBusiness } from "../../../hooks/useBusiness";
+import { useOnline } from "../../../hooks/useOnline";
+import { t } from "../../../i18n";
+import { actionsFor, ROW_ACTIONS } from "../rowActions";
+
+const say = (key, values) => t(`inbox.selection.${key}`, values);
+
+const BEFORE_ANY_IS_CHOSEN = ["assign", "snooze", "close"];
+
+const ActionTile = ({ name, disabled, onPress }) => (
+  <Pressable
+    role="button"
+    disabled={disabled}
+    onPress={onPress}
+    className={`min-h-[48px] min-w-[48px] grow items-center justify-center gap-0.5 rounded-field border border-border bg-surface px-2 py-1 active:opacity-70 ${disabled ? "opacity-50" : ""}`}
+  >
+    <Icon as={ROW_ACTIONS[name].icon} size={18} tone="accentText" />
+    <Text variant="caption" weight="semibold" tone="soft">
+      {t(`inbox.actions.${name}`)}
+    </Text>
+  </Pressable>
+);
+
+/** As tall as the search field and the tabs that it replaces, so that no row moves. */
+export const SelectionBar = ({ selection: { chats, full, pickAll, stop }, onAct }) => {
+  const business = useBusiness();
+  const online = useOnline();
+  const names = chats.length > 0 ? actionsFor(chats, business) : BEFORE_ANY_IS_CHOSEN;
+  return (
+    <View>
+      <View className="mb-2.5 min-h-[48px] flex-row items-center gap-1 px-2">
+        <IconButton label={say("stop")} icon={X} onPress={stop} />
+        <View role="status" className="flex-1">
+          <Text variant="message" weight="bold">
+            {say("count", { count: chats.length })}
+          </Text>
+          {full && (
+            <Text variant="caption" tone="muted">
+              {say("full", { count: LIMITS.bulkConversations })}
+            </Text>
+          )}
+        </View>
+        <Button kind="link" label={say("all")} onPress={pickAll} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className="grow flex-row gap-1.5 px-4 pb-1">
+          {names.map((name) => (
+            <ActionTile
+              key={name}
+              name={name}
+              disabled={!online || chats.length === 0}
+              onPress={() => onAct(name, chats)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+};
