@@ -112,7 +112,10 @@ export const guessAt = (queryClient, chats, change) => {
     const unbroken = heard === newestHeard(queryClient);
     if (unbroken) putConversations(queryClient, answers);
     const wrong = moves.filter(([{ id }]) => heard.get(id)?.guess === guess);
-    for (const [{ id }, , known] of wrong) known ? heard.set(id, known) : heard.delete(id);
+    for (const [{ id }, , known] of wrong) {
+ if (known) heard.set(id, known);
+ else heard.delete(id);
+}
     const undone = wrong.map(([from, to]) => [to, from]);
     show(
       queryClient,
