@@ -16,7 +16,7 @@ import { RowBadges } from "./RowBadges";
 const Preview = ({ conversation, query }) => {
   const { match, unreadCount } = conversation;
   const line = usePreviewLine(conversation);
-  const { label, labelTone, text, tone } = match ? { text: match.snippet } : line;
+  const { label, labelTone, text, tone } = match?.snippet ? { text: match.snippet } : line;
   return (
     <Text
       variant="small"

@@ -22,18 +22,21 @@ const Leading = ({ name }) => (
   </View>
 );
 
-const Trailing = ({ names, disabled, onAct }) =>
-  names.map((name, index) => (
-    <Pressable
-      key={name}
-      role="button"
-      disabled={disabled}
-      onPress={() => onAct(name)}
-      className={`items-end justify-center active:opacity-70 ${ROW_ACTIONS[name].fill} ${index === 0 ? "flex-1" : ""}`}
-    >
-      <Face name={name} />
-    </Pressable>
-  ));
+const Trailing = ({ names, disabled, onAct }) => (
+  <View className={`flex-1 flex-row justify-end ${ROW_ACTIONS[names[0]].fill}`}>
+    {names.map((name) => (
+      <Pressable
+        key={name}
+        role="button"
+        disabled={disabled}
+        onPress={() => onAct(name)}
+        className={`justify-center active:opacity-70 ${ROW_ACTIONS[name].fill}`}
+      >
+        <Face name={name} />
+      </Pressable>
+    ))}
+  </View>
+);
 
 const Revealed = ({ side, swipes: { leading, trailing }, far, onAct }) => {
   const online = useOnline();
