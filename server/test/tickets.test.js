@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, before, describe, it } from "node:test";
 import { EVENTS } from "#core/events";
+import { addMailTeam } from "./support/emails.js";
+import { startSmtp } from "./support/mailServers.js";
 import { newVisitor, SITE } from "./support/visitor.js";
 import { newCustomer, startWorld } from "./support/world.js";
 
@@ -40,6 +42,29 @@ describe("enquiries and tickets", () => {
       ["email", "Sizes", "lena@example.com"],
     );
     assert.notEqual(chat.contactId, earlier.contactId);
+  });
+
+  it("answers by email and threads the answer, none of which the widget sees", async (t) => {
+    const smtp = await startSmtp();
+    t.after(smtp.close);
+    const { ana, business, reply, mail } = await addMailTeam(world, smtp);
+    const visitor = await newVisitor(world, business);
+    const tab = await visitor.openTab(t);
+    await visitor.post("enquiries", { ...ENQUIRY, subject: "<b>Sizes</b>\r\nBcc: e@example.com" });
+    const [chat] = await ana.view("waiting");
+    await reply(chat, "Yes");
+    const [{ recipients, subject, messageId, inReplyTo }] = smtp.sent;
+    assert.deepEqual(
+      [recipients, subject, inReplyTo],
+      [["lena@example.com"], "Re: <b>Sizes</b> Bcc: e@example.com", undefined],
+    );
+
+    await mail({ from: "lena@example.com", inReplyTo: messageId, text: "Thanks" });
+    assert.deepEqual(
+      (await ana.thread(chat)).map(({ body }) => body),
+      ["Thanks", "Yes", "In blue?"],
+    );
+    assert.deepEqual([(await tab.history()).messages, tab.frames], [[], []]);
   });
 
   it("redirects only to an allowed site, and keeps the enquiry either way", async () => {
