@@ -110,6 +110,19 @@ describe("a send that the platform turns down", () => {
     }
   });
 
+  it("keeps an unpaid account marked until a message really goes out", async () => {
+    const { whatsapp, problem, replyBecomes } = await whatsappChat(world);
+    whatsapp.failures.push(131042);
+    await replyBecomes("Hello", "failed");
+    assert.match(await until(problem), /payment/);
+    whatsapp.statuses = [];
+    await replyBecomes("Only accepted", "sent");
+    assert.match(await problem(), /payment/);
+    whatsapp.statuses = ["sent"];
+    await replyBecomes("Hello again", "sent");
+    await until(async () => (await problem()) === null);
+  });
+
   it("opts the contact out if they have stopped marketing", async () => {
     const team = await whatsappChat(world);
     const { id: templateId } = await approvedTemplate(team);

@@ -1,5 +1,6 @@
 import { badInput } from "#core/refusal";
 import { storableDeep } from "#core/text";
+import { isAccessProblem } from "../channels/whatsapp/failures.js";
 import { readUpdates } from "../channels/whatsapp/inbound.js";
 import { isSignedWith } from "../channels/whatsapp/signature.js";
 import { amendMessages } from "./chats/amendments.js";
@@ -17,7 +18,14 @@ const parse = (bytes) => {
   }
 };
 
-const store = async (app, { businessId }, updates) => {
+/** The channel's new problem, null if it works again, or undefined if there is no news. */
+const problemAfter = (before, problems, reports) => {
+  if (problems.length > 0) return storableDeep(problems.at(-1));
+  const isSending = reports.some(({ status }) => status === "sent");
+  return before && !isAccessProblem(before) && isSending ? null : undefined;
+};
+
+const store = async (app, { businessId, problem: before }, updates) => {
   const all = (part) => updates.flatMap((update) => update[part] ?? []);
   // Moves come first, so that a message from a new number finds its contact.
   await moveCustomers(app, businessId, all("moves"));
@@ -26,8 +34,8 @@ const store = async (app, { businessId }, updates) => {
   await reportStatuses(app, businessId, all("reports"));
   await applyPreferences(app, businessId, all("preferences"));
   await applyTemplateEvents(app, businessId, all("templateEvents"));
-  const problem = all("problems").at(-1);
-  if (problem !== undefined) await markChannel(app, businessId, "whatsapp", storableDeep(problem));
+  const problem = problemAfter(before, all("problems"), all("reports"));
+  if (problem !== undefined) await markChannel(app, businessId, "whatsapp", problem);
 };
 
 const concerns = ({ externalId, settings }, { phoneNumberId, accountId }) =>

@@ -10,6 +10,8 @@ const RECONNECT = [
   BROKEN,
 ];
 
+const NOT_REGISTERED = "The business number is not registered with WhatsApp.";
+
 export const ACCOUNT_RESTRICTED = "WhatsApp has restricted this account.";
 export const STOPPED_MARKETING = "131050";
 
@@ -33,7 +35,7 @@ const MEANINGS = [
   [[368, 131031], ACCOUNT_RESTRICTED, BROKEN],
   [[130497], "WhatsApp does not let this account write to that country."],
   [[131042], "The payment method of the Meta account needs fixing.", BROKEN],
-  [[33, 131045, 133010], "The business number is not registered with WhatsApp.", BROKEN],
+  [[33, 131045, 133010], NOT_REGISTERED, BROKEN],
   [[131052], "WhatsApp could not fetch the customer's file."],
   [[131053], "WhatsApp could not send this file. Try another format."],
   [[131062], "This message needs the person's phone number, which they have not shared."],
@@ -42,6 +44,12 @@ const MEANINGS = [
   [[132015], "WhatsApp has paused this template."],
   [[132016], "WhatsApp has disabled this template."],
 ];
+
+/**
+ * Whether any accepted call disproves a channel's problem. A restricted or unpaid account's sends
+ * are accepted too, and fail later.
+ */
+export const isAccessProblem = (problem) => [RECONNECT[0], NOT_REGISTERED].includes(problem);
 
 const isPermissionCode = (code) => code >= 200 && code <= 299;
 

@@ -4,6 +4,7 @@ import { linkFreeKeys } from "../../repositories/whatsapp.js";
 import { markChannel } from "../../services/connections.js";
 import { DeliveryError } from "../DeliveryError.js";
 import { cloudApiOf } from "./connection.js";
+import { isAccessProblem } from "./failures.js";
 import { recipientOf, unforeseenKey } from "./identity.js";
 import { contentFields, refuseUncarriable } from "./outboundContent.js";
 
@@ -38,7 +39,8 @@ export const send = async (app, { message, conversation: { contact } }) => {
   // The message has gone out, so a failure here must not be taken for its failure.
   await Promise.all([
     key && linkFreeKeys(app.db, message.businessId, contact.id, [key]),
-    api.connection.problem && markChannel(app, message.businessId, "whatsapp", null),
+    isAccessProblem(api.connection.problem) &&
+      markChannel(app, message.businessId, "whatsapp", null),
   ]).catch((err) => app.log.warn({ err }, "could not note what a send showed"));
   return { externalId };
 };
