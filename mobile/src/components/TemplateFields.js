@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { slotsOf } from "#core/templates";
+import { slotsOf, valueIn } from "#core/templates";
 import { t } from "../i18n";
 import { FormField } from "./FormField";
 import { TemplatePreview } from "./TemplatePreview";
@@ -19,13 +19,14 @@ export const TemplateFields = ({ control, name, template }) => (
   <>
     {slotsOf(template).map((slot) => {
       const path = `${name}.${slot.part}.${slot.index}`;
+      const example = valueIn(template.examples, slot);
       return (
         <FormField
           key={path}
           control={control}
           name={path}
           label={labelOf(template, slot)}
-          placeholder={template.examples?.[slot.part]?.[slot.index]}
+          placeholder={example && t("templates.slots.example", { example })}
           {...(slot.part === "links" && LINK_INPUT)}
         />
       );

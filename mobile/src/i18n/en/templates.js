@@ -6,6 +6,7 @@ export default {
     body: "Message {{variable}}",
     links: "End of the link “{{button}}”",
     code: "Code",
+    example: "For example, {{example}}",
   },
   categories: { marketing: "Marketing", utility: "Utility", authentication: "Authentication" },
   statuses: {

@@ -23,7 +23,8 @@ export const TemplateForm = ({ template, onSend, onBack }) => {
       <TemplateFields control={control} name="variables" template={template} />
       <Button
         label={t("templates.picker.send")}
-        busy={formState.isSubmitting}
+        // It can still be tapped while the sheet slides away.
+        busy={formState.isSubmitting || formState.isSubmitSuccessful}
         onPress={handleSubmit(send)}
       />
       <Button kind="link" label={t("templates.picker.another")} onPress={onBack} />
