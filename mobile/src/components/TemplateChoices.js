@@ -2,11 +2,11 @@ import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import { useState } from "react";
 import { whyNotSendable } from "#core/templates";
 import { shorten } from "#core/text";
-import { Card, Row } from "../../../components/Card";
-import { EmptyState } from "../../../components/EmptyState";
-import { SearchField } from "../../../components/SearchField";
-import { Text } from "../../../components/Text";
-import { t } from "../../../i18n";
+import { Card, Row } from "./Card";
+import { EmptyState } from "./EmptyState";
+import { SearchField } from "./SearchField";
+import { Text } from "./Text";
+import { t } from "../i18n";
 
 const SEARCHABLE_FROM = 6;
 // A sheet draws all of its rows at once, and an account can hold thousands.
