@@ -8,6 +8,7 @@ import { serverNow } from "../api/serverClock";
 import { useBusiness } from "../hooks/useBusiness";
 import { useClock } from "../hooks/useClock";
 import { t } from "../i18n";
+import { placeOf } from "../i18n/format";
 import { Button } from "./Button";
 import { Card, Row } from "./Card";
 import { DateTimeField } from "./DateTimeField";
@@ -23,8 +24,7 @@ const say = (key, values) => t(`chat.snooze.${key}`, values);
 const inBothZones = (time, timeZone) => {
   const there = formatInTimeZone(time, timeZone, DAY_AND_TIME);
   const here = format(time, DAY_AND_TIME);
-  const place = timeZone.split("/").at(-1).replaceAll("_", " ");
-  return there === here ? here : say("bothZones", { there, place, here });
+  return there === here ? here : say("bothZones", { there, place: placeOf(timeZone), here });
 };
 
 const CustomTime = ({ describe, onPick, disabled }) => {

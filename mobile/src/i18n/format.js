@@ -27,3 +27,6 @@ export const formatRecent = (time, now) =>
 export const formatCount = (count) => (count > 999 ? "999+" : String(count));
 
 export const firstName = (name) => name.trim().split(/\s+/)[0];
+
+/** "New York" for America/New_York. */
+export const placeOf = (timeZone) => timeZone.split("/").at(-1).replaceAll("_", " ");

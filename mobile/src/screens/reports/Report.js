@@ -4,6 +4,7 @@ import { QueryState } from "../../components/QueryState";
 import { ScrollBody } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { t } from "../../i18n";
+import { placeOf } from "../../i18n/format";
 import { DayTable } from "./components/DayTable";
 import { Totals } from "./components/Totals";
 import { TrafficChart } from "./components/TrafficChart";
@@ -31,7 +32,7 @@ export const Report = () => {
             <Text variant="small" tone="muted" className="px-1">
               {totals.sent + totals.received === 0
                 ? t("reports.quiet")
-                : t("reports.zone", { zone: timezone.replaceAll("_", " ") })}
+                : t("reports.zone", { zone: placeOf(timezone) })}
             </Text>
             <DayTable items={items} />
           </>
