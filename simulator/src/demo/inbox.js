@@ -5,6 +5,7 @@ import { updateContact } from "../../../server/src/repositories/contacts.js";
 import { act } from "../../../server/src/services/chats/actions.js";
 import { storeArrivals } from "../../../server/src/services/chats/ingest.js";
 import { changeChats } from "../../../server/src/services/chats/work.js";
+import { openTicket } from "../../../server/src/services/tickets.js";
 import { STORIES } from "./stories.js";
 
 const arrivalOf = ({ name, phone, email, subject }) => {
@@ -22,7 +23,7 @@ const arrivalOf = ({ name, phone, email, subject }) => {
   };
 };
 
-const playStory = async (app, team, { tags = [], page, steps, ...customer }) => {
+const playStory = async (app, team, { tags = [], page, ticket, steps, ...customer }) => {
   const businessId = team.business.id;
   const arrival = arrivalOf(customer);
   let conversation;
@@ -57,6 +58,9 @@ const playStory = async (app, team, { tags = [], page, steps, ...customer }) => 
     });
   }
   await updateContact(app.db, conversation.contact, { tags });
+  if (ticket) {
+    await openTicket(app, team.ana, { conversationId: conversation.id, subject: ticket, body: "" });
+  }
 };
 
 /** Plays each story through the real services, at the times at which it happened. */

@@ -3,6 +3,7 @@ import { startShop } from "../shop.js";
 import { startSimulator } from "../whatsapp/index.js";
 import { seedInbox } from "./inbox.js";
 import { ACCOUNTS, seedTeams } from "./teams.js";
+import { seedTemplates } from "./templates.js";
 
 const SHOP_NAME = "Harbor Bikes";
 
@@ -10,14 +11,16 @@ const SHOP_NAME = "Harbor Bikes";
 export const startDemo = async (app) => {
   const simulator = await startSimulator();
   app.config.whatsappApiUrl = simulator.apiUrl;
-  if ((await listBusinesses(app)).length === 0) await seedInbox(app, await seedTeams(app));
+  const isNew = (await listBusinesses(app)).length === 0;
+  if (isNew) await seedInbox(app, await seedTeams(app));
 
   // The simulator forgets its tokens when it stops. Oldest first, so each keeps its number.
   const businesses = (await listBusinesses(app)).sort(
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
   );
   for (const business of businesses) {
-    await simulator.connect(app, business, () => app.config.publicUrl);
+    const line = await simulator.connect(app, business, () => app.config.publicUrl);
+    if (isNew) await seedTemplates(app, business, line);
   }
 
   let shop;

@@ -17,7 +17,7 @@ export const STORIES = {
       [20, "ana", ["handOver", { to: "ben", note: "Wants two bikes, check the bulk rate." }]],
       [3, "customer", "And when are you open?"],
     ] },
-    { name: "Tomás Rivera", phone: "+447700900102", tags: ["vip", "refund"], steps: [
+    { name: "Tomás Rivera", phone: "+447700900102", tags: ["vip", "refund"], ticket: "Refund for a returned helmet", steps: [
       [DAY - 42, "customer", "I returned the helmet last week. Any news on the refund?"],
       [DAY - 50, "ana", "Let me check with the warehouse."],
     ] },
@@ -80,6 +80,18 @@ export const STORIES = {
       [2 * DAY, "customer", "Confirming Monday at 10."],
       [2 * DAY - 2, "ana", "Confirmed, see you then."],
       [2 * DAY - 3, "ana", ["close"]],
+    ] },
+  ],
+  oak: [
+    { name: "Clara Weiss", phone: "+447700900301", tags: ["regular"], steps: [
+      [6 * DAY, "customer", "Is the terrace open in winter?"],
+      [6 * DAY - 4, "ana", "It is, with heaters and blankets."],
+      [2, "customer", "A table for four on Friday at eight, please?"],
+    ] },
+    { name: "Dev Patel", phone: "+447700900302", tags: ["regular"], steps: [
+      [4 * DAY, "customer", "I think I left a grey scarf last night."],
+      [4 * DAY - 9, "lia", "We have it at the bar."],
+      [4 * DAY - 10, "lia", ["close"]],
     ] },
   ],
 };

@@ -7,7 +7,11 @@ const ben = { email: "ben@example.com", name: "Ben Okafor", password };
 const lia = { email: "lia@example.com", name: "Lia Soares", password };
 
 export const ACCOUNTS = [
-  { email: ana.email, password, about: "admin of Harbor Bikes, agent at Luna Dental" },
+  {
+    email: ana.email,
+    password,
+    about: "admin of Harbor Bikes and Oak & Ember, agent at Luna Dental",
+  },
   { email: ben.email, password, about: "agent at Harbor Bikes" },
 ];
 
@@ -39,5 +43,10 @@ export const seedTeams = async (app) => ({
     app,
     { name: "Luna Dental", timezone: "Europe/Lisbon", currency: "EUR" },
     { lia: [lia, "admin"], ana: [ana, "agent"] },
+  ),
+  oak: await seedTeam(
+    app,
+    { name: "Oak & Ember", timezone: "Europe/London", currency: "GBP" },
+    { ana: [ana, "admin"], lia: [lia, "agent"] },
   ),
 });
