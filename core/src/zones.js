@@ -1,4 +1,3 @@
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { DAY, toIso } from "./time.js";
 
@@ -11,8 +10,18 @@ export const isTimeZone = (timeZone) => {
   }
 };
 
+// Making a formatter costs far more than using one, and every message needs its day.
+const dayFormats = new Map();
+
 /** The calendar day, as YYYY-MM-DD, on which `time` falls in the zone. */
-export const dayIn = (time, timeZone) => formatInTimeZone(time, timeZone, "yyyy-MM-dd");
+export const dayIn = (time, timeZone) => {
+  if (!dayFormats.has(timeZone)) {
+    const fields = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" };
+    dayFormats.set(timeZone, new Intl.DateTimeFormat("en-US", fields));
+  }
+  const [month, day, year] = dayFormats.get(timeZone).format(new Date(time)).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+};
 
 export const addDaysTo = (day, count) => toIso(Date.parse(day) + count * DAY).slice(0, 10);
 

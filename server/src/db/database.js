@@ -1,49 +1,17 @@
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import { camelCaseColumns, connectionsFor } from "./connections.js";
 import { startEmbeddedEngine } from "./embedded/engine.js";
 import { migrate } from "./migrate.js";
 
-const MOST_PREPARED_STATEMENTS = 400;
 const TRANSACTION_ATTEMPTS = 5;
 // A lost race on a unique key, or a deadlock: the next attempt sees what the winner wrote.
 const RACE_CODES = new Set(["23505", "40P01"]);
 
-const { builtins, getTypeParser } = pg.types;
-const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
-// Rows hold what JSON holds, so the rules in core see the same values here and in the app.
-const JSON_PARSERS = {
-  [builtins.TIMESTAMPTZ]: (text) => parseTimestamp(text).toISOString(),
-  [builtins.DATE]: (text) => text,
-  [builtins.INT8]: Number,
-};
-const types = { getTypeParser: (oid, format) => JSON_PARSERS[oid] ?? getTypeParser(oid, format) };
-
-/** The pool as Kysely sees it: statements get names, so each connection plans them once. */
-const withPreparedStatements = (pool) => {
-  const names = new Map();
-  const nameOf = (text) => {
-    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS) {
-      names.set(text, `inbox_${names.size}`);
-    }
-    return names.get(text);
-  };
-  const connections = new WeakMap();
-  const wrap = (client) => ({
-    query: (text, values) =>
-      client.query({ text, values, types, name: values.length > 0 ? nameOf(text) : undefined }),
-    release: () => client.release(),
-  });
-  return {
-    connect: async () => {
-      const client = await pool.connect();
-      if (!connections.has(client)) connections.set(client, wrap(client));
-      return connections.get(client);
-    },
-    end: () => pool.end(),
-  };
-};
+// Connections stay open, as a new one has to plan every statement again.
+const SERVER_POOL = { max: 10, min: 10, keepAlive: true };
 
 /** PostgreSQL at `databaseUrl`, or else the embedded engine. */
 export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = false }) => {
@@ -51,7 +19,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = f
   const engine = databaseUrl ? null : await startEmbeddedEngine({ directory, log });
   const pool = new pg.Pool({
     connectionTimeoutMillis: 20_000,
-    ...(engine?.poolOptions ?? { connectionString: databaseUrl, max: 10 }),
+    ...(engine?.poolOptions ?? { connectionString: databaseUrl, ...SERVER_POOL }),
   });
   // Without both listeners, a dropped connection ends the process.
   pool.on("error", () => {});
@@ -60,8 +28,8 @@ export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = f
   );
 
   const db = new Kysely({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({ pool: connectionsFor(pool) }),
+    plugins: [camelCaseColumns],
   });
   const close = async () => {
     engine?.stopMaintenance();

@@ -9,6 +9,7 @@ import { repeat } from "../platform/repeat.js";
 const BEAT_MS = SECOND;
 const SILENCE_MS = 8 * SECOND;
 const GATHER_MS = 5;
+const BEATS_TO_MEET_PEERS = 3;
 
 const IS_LISTENING = `select from pg_stat_activity
   where application_name = $1 and state = 'idle' and query like 'LISTEN %'`;
@@ -38,10 +39,14 @@ const openPool = (databaseUrl, name, onError) => {
 /** Calls `onLost` when a peer falls silent without a goodbye: it may have died in mid-sentence. */
 const watchPeers = (onLost) => {
   const timers = new Map();
-  return (peerId, leaving) => {
-    clearTimeout(timers.get(peerId));
-    if (leaving) return timers.delete(peerId);
-    timers.set(peerId, setTimeout(() => timers.delete(peerId) && onLost(), SILENCE_MS).unref());
+  return {
+    any: () => timers.size > 0,
+    knows: (peerId) => timers.has(peerId),
+    heardFrom: (peerId, leaving) => {
+      clearTimeout(timers.get(peerId));
+      if (leaving) return timers.delete(peerId);
+      timers.set(peerId, setTimeout(() => timers.delete(peerId) && onLost(), SILENCE_MS).unref());
+    },
   };
 };
 
@@ -59,27 +64,35 @@ export const joinCluster = async (config, bus, log) => {
   const { adapter } = peers.of("/");
   await adapter.init();
 
-  const heardFrom = watchPeers(() => bus.receive(TOPICS.gap));
-  peers.on("bus", (sender, batch, leaving) => {
-    heardFrom(sender, leaving);
+  const others = watchPeers(() => bus.receive(TOPICS.gap));
+  let beats = 0;
+  let keptSilent = false;
+  peers.on("bus", ({ peerId: sender, joining, leaving }, batch) => {
+    const missedSome = keptSilent && !joining && !others.knows(sender);
+    others.heardFrom(sender, leaving);
+    if (missedSome) bus.publish(TOPICS.gap);
     for (const [topic, payload] of batch) bus.receive(topic, payload);
   });
 
   let outgoing = [];
   const flush = (leaving = false) => {
-    peers.serverSideEmit("bus", peerId, outgoing, leaving);
+    const joining = beats < BEATS_TO_MEET_PEERS;
+    peers.serverSideEmit("bus", { peerId, joining, leaving }, outgoing);
     outgoing = [];
   };
   let gathering;
   bus.forwardTo((topic, payload) => {
-    if (outgoing.push([topic, payload]) === 1) gathering = setTimeout(flush, GATHER_MS);
+    // A server that is alone spares the database a notification for every commit.
+    if (beats >= BEATS_TO_MEET_PEERS && !others.any()) keptSilent = true;
+    else if (outgoing.push([topic, payload]) === 1) gathering = setTimeout(flush, GATHER_MS);
   });
 
   const stopBeating = repeat(log, "greeting other servers", BEAT_MS, async () => {
+    beats++;
     if (!interrupted) return flush();
     const listening = await pool.query(IS_LISTENING, [name]).catch(errorHandler);
     if (!listening?.rowCount) return;
-    interrupted = false;
+    [interrupted, beats] = [false, 0];
     bus.publish(TOPICS.gap);
   });
 

@@ -82,6 +82,15 @@ const followBus = (app, io) => {
   ];
 };
 
+/** One commit makes several events, and a system call for each would cost more than the commit. */
+const writeInBursts = (connection) => {
+  const link = connection.request.socket;
+  connection.on("flush", () => {
+    link.cork();
+    process.nextTick(() => link.uncork());
+  });
+};
+
 /** Each instance serves its own sockets, and hears from the bus what to tell them. */
 export const attachRealtime = async (app, httpServer) => {
   const io = new Server(httpServer, {
@@ -89,6 +98,7 @@ export const attachRealtime = async (app, httpServer) => {
     maxHttpBufferSize: 64 * 1024,
     cors: { origin: "*" },
   });
+  io.engine.on("connection", writeInBursts);
   io.use(async (socket, next) => {
     try {
       Object.assign(socket.data, await requireUser(app, socket.handshake.auth.token));

@@ -56,7 +56,7 @@ const apiRoutes = (app) => async (api) => {
   api.addHook("preValidation", async (request, reply) => {
     request.query = storableDeep(request.query);
     if (request.method !== "GET") request.body = storableDeep(request.body ?? {});
-    reply.header("cache-control", "no-store");
+    reply.header("cache-control", "no-store").header("x-content-type-options", "nosniff");
   });
   api.addHook(
     "onSend",
@@ -85,6 +85,12 @@ const apiRoutes = (app) => async (api) => {
   );
 };
 
+/** Only what a browser may show as a page needs all the security headers. */
+const pageRoutes = (app) => async (pages) => {
+  await pages.register(helmet, SECURITY_HEADERS);
+  await pages.register(routesIn(app, "public"));
+};
+
 export const createHttpServer = async (app) => {
   const http = Fastify({
     loggerInstance: app.log.child({}, { level: app.log.level === "silent" ? "silent" : "warn" }),
@@ -100,10 +106,9 @@ export const createHttpServer = async (app) => {
   });
   http.decorateRequest("user", null).decorateRequest("member", null);
 
-  await http.register(helmet, SECURITY_HEADERS);
   await http.register(rateLimit, { global: false });
   await http.register(swagger, OPENAPI);
-  await http.register(routesIn(app, "public"));
+  await http.register(pageRoutes(app));
   await http.register(apiRoutes(app), { prefix: "/api/v1" });
   return http;
 };

@@ -1,6 +1,7 @@
 // The one place that decides who a caller is and which business they may touch.
 import { webcrypto } from "node:crypto";
 import { jwtVerify, SignJWT } from "jose";
+import { LruMap } from "toad-cache";
 import { forbidden, notFound, unauthorized } from "#core/refusal";
 import { MINUTE, SECOND } from "#core/time";
 import { perApp } from "../platform/modules.js";
@@ -8,6 +9,7 @@ import { findSessionMember } from "../repositories/members.js";
 import { findSession } from "../repositories/sessions.js";
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
+const REMEMBERED_TOKENS = 5000;
 
 const signingKey = perApp(({ secrets }) =>
   webcrypto.subtle.importKey(
@@ -28,15 +30,21 @@ export const issueAccessToken = async (app, session) =>
     .setExpirationTime(Math.floor((app.clock.now() + ACCESS_TOKEN_MS) / SECOND))
     .sign(await signingKey(app));
 
+const verifiedTokens = perApp(() => new LruMap(REMEMBERED_TOKENS));
+
 /** Checks the token alone; the functions below also check that its sign-in still stands. */
 export const readAccessToken = async (app, token) => {
+  const known = verifiedTokens(app).get(token);
+  if (known?.expiresAt > app.clock.now()) return known.caller;
   const { payload } = await jwtVerify(token, await signingKey(app), {
     algorithms: ["HS256"],
     currentDate: new Date(app.clock.now()),
   }).catch(() => {
     throw signInAgain();
   });
-  return { userId: payload.sub, sessionId: payload.sid };
+  const caller = Object.freeze({ userId: payload.sub, sessionId: payload.sid });
+  verifiedTokens(app).set(token, { caller, expiresAt: payload.exp * SECOND });
+  return caller;
 };
 
 export const requireSession = async (app, sessionId) => {

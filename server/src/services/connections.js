@@ -1,6 +1,7 @@
 import { conflict } from "#core/refusal";
 import { isDuplicate } from "../db/errors.js";
 import { TOPICS } from "../platform/bus.js";
+import { perApp } from "../platform/modules.js";
 import * as stored from "../repositories/connections.js";
 import { changeChats } from "./chats/work.js";
 import { requireBusiness } from "./team.js";
@@ -18,6 +19,25 @@ export const findConnection = async (app, businessId, channel) => {
 
 export const listConnections = async (app, channel) =>
   (await stored.listConnections(app.db, channel)).map((connection) => unsealed(app, connection));
+
+const remembered = perApp((app) => {
+  const lists = new Map();
+  for (const topic of [TOPICS.connectionChanged, TOPICS.gap]) {
+    app.bus.subscribe(topic, () => lists.clear());
+  }
+  return lists;
+});
+
+/** `listConnections` from memory, for webhooks. Another process's change can take a moment to show. */
+export const recallConnections = (app, channel) => {
+  const lists = remembered(app);
+  if (!lists.has(channel)) {
+    const reading = listConnections(app, channel);
+    reading.catch(() => lists.delete(channel));
+    lists.set(channel, reading);
+  }
+  return lists.get(channel);
+};
 
 export const saveConnection = async (app, { secrets = {}, ...connection }) => {
   const { businessId, channel } = connection;
