@@ -7,8 +7,6 @@ import { templateVariables, valueProblems, variablesFor } from "./templateVariab
 // As long as a name can get, in a text and once escaped for a link.
 const LONGEST_NAME = "界".repeat(CAMPAIGN_LIMITS.name);
 
-export const PAST_SCHEDULE = "Pick a time in the future.";
-
 /** Values that `template` can carry, whichever recipient's name goes into them. */
 export const campaignVariablesFor = (template) =>
   variablesFor(template).superRefine((variables, context) => {
@@ -17,10 +15,14 @@ export const campaignVariablesFor = (template) =>
     }
   });
 
-export const nameFallback = z
+const nameFallback = z
   .string()
   .trim()
   .max(CAMPAIGN_LIMITS.name, `Use at most ${CAMPAIGN_LIMITS.name} characters.`);
+
+/** What is typed into the composer once its template is chosen. */
+export const campaignWordsFor = (template) =>
+  z.object({ variables: campaignVariablesFor(template), nameFallback });
 
 export const audienceBody = z
   .object({

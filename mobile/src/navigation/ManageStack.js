@@ -7,6 +7,7 @@ const screens = () => import("./manageScreens");
 
 const AdminStack = stackOf({
   ManageHome: lazyScreen(screens, "ManageHome"),
+  CampaignComposer: lazyScreen(screens, "CampaignComposerScreen"),
   TemplateEditor: lazyScreen(screens, "TemplateEditorScreen"),
 });
 
@@ -19,6 +20,7 @@ export const manageLinks = {
   initialRouteName: "ManageHome",
   screens: {
     ManageHome: ":section?",
+    CampaignComposer: "campaigns/new",
     TemplateEditor: "templates/edit/:templateId?",
   },
 };

@@ -42,18 +42,20 @@ export default {
   },
   template: {
     title: "Template",
-    none: "No template is approved yet. Write one under Templates.",
-    change: "Change the template",
-    useName: "Contact's name in {{variable}}",
+    change: "Change",
+    useName: {
+      header: "Contact's name in header {{variable}}",
+      body: "Contact's name in {{variable}}",
+    },
     fallback: "For contacts without a name",
     fallbackHint: "Such as “there”. Left empty, their number is used.",
-    sampleName: "Alex",
   },
   schedule: {
     title: "When",
     now: "Now",
     later: "At a set time",
     at: "Send at",
+    past: "Pick a time in the future.",
     zone: "The time in {{place}}.",
     onPhone: "The time in {{place}}. That is {{time}} on your phone.",
   },
@@ -69,5 +71,11 @@ export default {
     choose: "Choose the audience to see the cost.",
   },
   confirm: "Confirm",
+  obstacles: {
+    offline: "You are offline. Confirming needs a connection.",
+    nobody: "Confirming needs at least one recipient.",
+    template: "Choose a template to confirm.",
+    past: "Change the time to confirm.",
+  },
   confirmed: { sending: "The campaign is on its way", scheduled: "The campaign is scheduled" },
 };

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import { estimateCost, isCancellable } from "#core/campaigns";
 import { badInput, conflict, notFound } from "#core/refusal";
-import { campaignVariablesFor, PAST_SCHEDULE } from "#core/schemas/campaigns";
+import { campaignVariablesFor } from "#core/schemas/campaigns";
 import { MINUTE, toIso } from "#core/time";
 import { inTransaction } from "../../db/database.js";
 import { lockBusiness } from "../../repositories/businesses.js";
@@ -83,7 +83,7 @@ export const confirmCampaign = (app, businessId, { clientId, expectedCount, ...f
       throw conflict("already_confirmed", "This campaign was confirmed before you changed it.");
     }
     if (order.scheduledAt && order.scheduledAt <= now) {
-      throw badInput(`scheduledAt: ${PAST_SCHEDULE}`);
+      throw badInput("scheduledAt: Pick a time in the future.");
     }
 
     const campaign = { ...order, id: randomUUID(), businessId, clientId, fingerprint };
