@@ -79,8 +79,10 @@ describe("Web Push", () => {
     const chat = await receive(lena, "Hello");
     await ana.act(chat, "snooze", { snoozeUntil: new Date(stage.world.clock.now() + DAY) });
     const phone = await stage.push.deviceOf(ana);
+    const { endpoint, keys } = phone.subscription;
     await ana.account.put("/push/device", phone.subscription);
-    await (await signInAgain(ana)).account.put("/push/device", phone.subscription);
+    const padded = { p256dh: `${keys.p256dh}=`, auth: `${keys.auth}==` };
+    await (await signInAgain(ana)).account.put("/push/device", { endpoint, keys: padded });
     await receive(lena, "Any news?");
     await stage.drained();
     assert.deepEqual(

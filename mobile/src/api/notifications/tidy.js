@@ -50,7 +50,7 @@ export const tidyTray = (account) => {
   const clearWhatIsInView = async ({ businessId, viewers }) => {
     const me = memberships()?.find((each) => each.businessId === businessId);
     const mine = viewers.filter(({ memberId }) => memberId === me?.id);
-    await pushGateway.clear(mine.map(({ conversationId }) => conversationId));
+    if (mine.length > 0) await pushGateway.clear(mine.map(({ conversationId }) => conversationId));
   };
 
   return [

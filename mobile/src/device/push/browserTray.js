@@ -10,14 +10,17 @@ export const trayOwner = {
   remove: () => del("owner", store),
 };
 
-export const showIn = async (registration, { title, body, badge: _, ...data }) => {
-  const { tag, at } = data;
+export const showIn = async (registration, notification) => {
+  const { tag } = notification;
   const same = await registration.getNotifications({ tag });
-  // An open page hears of it by socket and by push, and should ring once.
-  const renotify = !same.some((shown) => shown.data.at >= at);
+  // An open page hears of it by socket and by push, and pushes can overtake each other. Each push
+  // has to show something, so a late one shows the newest again, without a sound.
+  const newest = same.find(({ data }) => data.at >= notification.at)?.data ?? notification;
+  const { title, body, at: timestamp } = newest;
+  const renotify = newest === notification;
   // Safari does not replace by tag.
   if (renotify) same.forEach((shown) => shown.close());
-  await registration.showNotification(title, { body, tag, data, renotify, timestamp: at });
+  await registration.showNotification(title, { body, tag, timestamp, renotify, data: newest });
 };
 
 /** Only an installed app has an icon to badge, and the browser may still refuse. */
