@@ -52,13 +52,13 @@ const writeManifest = async () => {
 };
 
 const buildServiceWorker = async () => {
-  const appFiles = filesIn("dist/web").map((file) => ({
-    url: `/${path.relative("dist/web", file).replaceAll(path.sep, "/")}`,
-    revision: createHash("sha256")
-      .update(fs.readFileSync(fromRoot(file)))
-      .digest("hex")
-      .slice(0, 16),
-  }));
+  const appFiles = filesIn("dist/web").map((file) => {
+    const url = `/${path.relative("dist/web", file).replaceAll(path.sep, "/")}`;
+    // A bundle's name holds its hash. Without a revision it comes from the browser's own cache.
+    if (url.startsWith("/_expo/static/")) return { url, revision: null };
+    const hash = createHash("sha256").update(fs.readFileSync(fromRoot(file)));
+    return { url, revision: hash.digest("hex").slice(0, 16) };
+  });
   const { build } = await import("esbuild");
   await build({
     entryPoints: [fromRoot("mobile/serviceWorker/index.js")],

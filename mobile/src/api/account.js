@@ -63,7 +63,7 @@ export const openAccount = async ({ serverUrl, user, firstAccessToken, onEnded }
       await Promise.allSettled([...lastTasks].map(async (task) => task()));
       await account.close();
       account.queryClient.clear();
-      await Promise.all([persistor.purge(), account.files.clear()]);
+      await Promise.all([persistor.purge(), account.files.wipe()]);
     },
   };
   account.files = createFiles(account);

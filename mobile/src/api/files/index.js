@@ -32,6 +32,12 @@ export const createFiles = ({ user, serverUrl, session, live, apiFor }) => {
   const received = openShelf(`received-${user.id}`, { durable: false });
   const downloads = new Map();
   let lastPickedAt = 0;
+  let wiped = false;
+
+  const wipe = () => {
+    wiped = true;
+    return Promise.allSettled([unsent.clear(), received.clear()]);
+  };
 
   /** Copies a picked file to where it outlives a restart, and gives it as an attachment. */
   const keep = async ({ uri, name, mime }) => {
@@ -79,6 +85,8 @@ export const createFiles = ({ user, serverUrl, session, live, apiFor }) => {
     // Built here, so that the token can go to no address but the server's.
     const url = `${serverUrl}/api/v1/businesses/${businessId}/files/${copy.id}`;
     await received.download(copy, url, { authorization: `Bearer ${await session.token()}` });
+    // A download can outlast a sign-out.
+    if (wiped) await wipe();
     live.deliver(FILE_EVENTS.downloaded);
     return received.uriOf(copy);
   };
@@ -101,7 +109,5 @@ export const createFiles = ({ user, serverUrl, session, live, apiFor }) => {
     return downloads.get(copy.key);
   };
 
-  const clear = () => Promise.allSettled([unsent.clear(), received.clear()]);
-
-  return { unsent, received, keep, upload, uriOf, clear };
+  return { unsent, received, keep, upload, uriOf, wipe };
 };
