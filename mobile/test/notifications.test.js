@@ -33,7 +33,9 @@ const start = async (gateway) => {
 };
 
 const expectChatInLuna = async (chat, words) => {
-  await waitFor(() => expect(navigationRef.getCurrentRoute().params).toEqual(placeOf(chat)));
+  await waitFor(() =>
+    expect(navigationRef.current?.getCurrentRoute().params).toEqual(placeOf(chat)),
+  );
   expect(await screen.findByText(words)).toBeTruthy();
   await press("Back");
   expect(await screen.findByRole("button", { name: /^Luna Dental/ })).toBeTruthy();

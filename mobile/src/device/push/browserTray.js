@@ -18,9 +18,9 @@ export const showIn = async (registration, notification) => {
   const newest = same.find(({ data }) => data.at >= notification.at)?.data ?? notification;
   const { title, body, at: timestamp } = newest;
   const renotify = newest === notification;
-  // Safari does not replace by tag.
-  if (renotify) same.forEach((shown) => shown.close());
   await registration.showNotification(title, { body, tag, timestamp, renotify, data: newest });
+  // Not every browser replaces by tag. They are listed oldest first.
+  for (const old of (await registration.getNotifications({ tag })).slice(0, -1)) old.close();
 };
 
 /** Only an installed app has an icon to badge, and the browser may still refuse. */

@@ -1,7 +1,7 @@
 import { Card, Section } from "../../components/Card";
 import { PermissionRow } from "../../components/notifications/PermissionRow";
 import { usePermission } from "../../components/notifications/usePermission";
-import { useNotificationChange } from "../../components/NotificationToggle";
+import { useMembershipChange } from "../../components/useMembershipChange";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { ToggleRow } from "../../components/Toggle";
 import { useBusiness } from "../../hooks/useBusiness";
@@ -34,7 +34,7 @@ const AlsoSection = ({ settings: { windowWarning, showText }, change }) => (
 );
 
 const Settings = ({ membership }) => {
-  const { mutate } = useNotificationChange(membership);
+  const { mutate } = useMembershipChange(membership);
   const { words } = useNotificationState(membership);
   const system = usePermission();
   const { notifyEnabled } = membership;
