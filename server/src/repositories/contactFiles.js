@@ -81,3 +81,15 @@ export const deleteContacts = async (tx, contactIds, conversationIds) => {
   await sql`delete from contacts where id = any(${contactIds})`.execute(tx);
   return rows;
 };
+
+/** A campaign counts by its rows, so theirs stay, pointing at nobody. Its sender skips those. */
+export const removeFromCampaigns = async (tx, businessId, contactIds) => {
+  await sql`
+    update campaigns
+    set contact_ids = array(select id from unnest(contact_ids) id where id <> all(${contactIds}))
+    where business_id = ${businessId} and contact_ids && ${contactIds}`.execute(tx);
+  await sql`
+    update campaign_recipients set contact_id = gen_random_uuid(), message_id = null
+    where campaign_id = any(array(select id from campaigns where business_id = ${businessId}))
+      and contact_id = any(${contactIds})`.execute(tx);
+};

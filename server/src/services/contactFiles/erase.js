@@ -43,13 +43,14 @@ const announce = (app, businessId, contacts, chats) => {
   );
 };
 
-/** Removes the person's contacts, with their chats, messages, files, tickets and campaign rows. */
+/** Removes the person's contacts, with their chats, messages, files, tickets and campaign places. */
 export const erasePerson = async (app, { businessId, person, country }) => {
   const traces = await tracesOf(app.db, await requireBusiness(app.db, businessId), person, country);
   const { contacts, chats, files } = await changeChats(app, async (work) => {
     const contacts = await stored.lockContactsKnownBy(work.tx, businessId, traces);
     if (contacts.length === 0) throw notFound("contact");
     const contactIds = contacts.map(({ id }) => id);
+    await stored.removeFromCampaigns(work.tx, businessId, contactIds);
     const chats = await lockConversationsOfContacts(work.tx, businessId, contactIds);
     const files = await stored.deleteContacts(
       work.tx,
