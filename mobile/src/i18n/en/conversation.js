@@ -55,6 +55,7 @@ export default {
   noteFrom: "Note from {{name}} · team only",
   eventUntil: "{{body}} until {{day}}, {{time}}",
   autoReply: "Automatic reply: {{body}}",
+  bounce: "Delivery report: {{body}}",
   template: "TEMPLATE",
   campaign: "CAMPAIGN",
   forwarded: "Forwarded",

@@ -5,6 +5,7 @@ import Hand from "lucide-react-native/icons/hand";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { mayAssign } from "#core/transitions";
 import { AssignChoices } from "../../../components/AssignChoices";
 import { Chip, ChipRow } from "../../../components/Chip";
@@ -32,6 +33,9 @@ const Snooze = ({ conversation, act, disabled }) => (
   />
 );
 
+// Narrower than this, the chips fit on one line only without their icons.
+const ROOM_FOR_ICONS = 384;
+
 const SHEETS = { assign: Assign, handOver: HandOverForm, snooze: Snooze };
 
 export const ActionBar = ({ conversation, reading }) => {
@@ -43,27 +47,29 @@ export const ActionBar = ({ conversation, reading }) => {
   const disabled =
     !useOnline() || isPending || (!reading.lastSeenMessageId && Boolean(conversation.lastMessage));
   const SheetBody = SHEETS[sheet];
-  const chip = (name, path) => ({
+  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  const chip = (name, icon, path) => ({
+    icon: roomy && icon,
     label: t(`conversation.actions.${name}`),
     disabled,
     onPress: () => (path ? act({ path }) : setSheet(name)),
   });
 
   return (
-    <ChipRow className="border-b border-divider px-4 pb-1.5">
+    <ChipRow className={`border-b border-divider pb-1.5 ${roomy ? "px-4" : "px-3"}`}>
       {conversation.assigneeId === memberId ? (
-        <Chip icon={Forward} {...chip("handOver")} />
+        <Chip {...chip("handOver", Forward)} />
       ) : (
-        <Chip icon={Hand} selected {...chip("takeOver", "take-over")} />
+        <Chip selected {...chip("takeOver", Hand, "take-over")} />
       )}
       {conversation.status === "open" ? (
-        <Chip icon={AlarmClock} {...chip("snooze")} />
+        <Chip {...chip("snooze", AlarmClock)} />
       ) : (
-        <Chip icon={RotateCcw} {...chip("reopen", "reopen")} />
+        <Chip {...chip("reopen", RotateCcw, "reopen")} />
       )}
-      {conversation.status !== "closed" && <Chip icon={Check} {...chip("close", "close")} />}
+      {conversation.status !== "closed" && <Chip {...chip("close", Check, "close")} />}
       {mayAssign(conversation, { id: memberId, role }) && (
-        <Chip icon={UserPlus} iconOnly {...chip("assign")} />
+        <Chip {...chip("assign")} icon={UserPlus} iconOnly />
       )}
       {SheetBody && (
         <Sheet open title={t(`conversation.${sheet}.title`)} onClose={closeSheet}>

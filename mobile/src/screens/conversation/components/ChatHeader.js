@@ -12,11 +12,12 @@ import { t } from "../../../i18n";
 import { formatClock, formatDay } from "../../../i18n/format";
 import { ChatMenu } from "./ChatMenu";
 
-const useAssigneeWords = (assigneeId) => {
+const useAssigneeWords = ({ assigneeId, channel }) => {
   const { memberId } = useBusiness();
   const assignee = useMembers().data?.find(({ id }) => id === assigneeId);
   if (!assigneeId) return t("conversation.unassigned");
-  if (assigneeId === memberId) return t("conversation.withMe");
+  // "Hand over" already says whose it is, and the window's badge needs the room.
+  if (assigneeId === memberId) return channel !== "whatsapp" && t("conversation.withMe");
   return assignee && t("conversation.withTeammate", { name: assignee.displayName });
 };
 
@@ -26,8 +27,8 @@ const SnoozeBadge = ({ until }) => {
 };
 
 const Identity = ({ conversation, onPress }) => {
-  const { contact, channel, assigneeId, status, snoozeUntil } = conversation;
-  const place = [useBusiness().businessName, useAssigneeWords(assigneeId)];
+  const { contact, channel, status, snoozeUntil } = conversation;
+  const place = [useBusiness().businessName, useAssigneeWords(conversation)];
   return (
     <Pressable
       role="link"

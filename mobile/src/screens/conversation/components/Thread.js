@@ -50,9 +50,10 @@ const Row = memo(function Row({ message, startsDay, marked }) {
   );
 });
 
+/** Scrolling loads them. The button is for when that failed, or met another request. */
 const Older = ({ query }) => {
   if (query.isFetchingNextPage) return <ListSkeleton rows={1} />;
-  if (!query.isFetchNextPageError) return null;
+  if (!query.hasNextPage) return null;
   return (
     <Button kind="link" label={t("conversation.loadOlder")} onPress={() => query.fetchNextPage()} />
   );

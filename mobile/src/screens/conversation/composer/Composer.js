@@ -1,6 +1,7 @@
 import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import Link from "lucide-react-native/icons/link";
 import Lock from "lucide-react-native/icons/lock";
+import Reply from "lucide-react-native/icons/reply";
 import Send from "lucide-react-native/icons/send-horizontal";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import X from "lucide-react-native/icons/x";
@@ -108,7 +109,7 @@ export const Composer = (props) => {
   const noteButton = (
     <IconButton
       label={say(isNote ? "backToReply" : "writeNote")}
-      icon={isNote ? X : StickyNote}
+      icon={isNote ? Reply : StickyNote}
       size={20}
       tone={isNote ? "warning" : "muted"}
       className={Obstacle ? "border border-border bg-surface" : "mb-px"}
@@ -155,6 +156,7 @@ export const Composer = (props) => {
                 value={text}
                 onChangeText={composer.setText}
                 isNote={isNote}
+                autoFocus={isNote}
                 keys={enterSends ? { Enter: composer.send, ...suggestions.keys } : {}}
                 onWriting={onWriting}
                 end={noteButton}

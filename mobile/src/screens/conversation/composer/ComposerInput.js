@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Platform, TextInput, View } from "react-native";
 import { Text } from "../../../components/Text";
 import { useTheme } from "../../../theme";
@@ -27,10 +27,10 @@ const keyProps = (keys) =>
 export const ComposerInput = ({ value, end, isNote, keys, onWriting, ...props }) => {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const focus = (on) => () => {
-    setFocused(on);
-    onWriting(on);
-  };
+  useEffect(() => {
+    onWriting(focused);
+    return () => onWriting(false);
+  }, [focused, onWriting]);
   const replyBorder = focused ? "border-accentText" : "border-border";
   return (
     <View
@@ -46,8 +46,8 @@ export const ComposerInput = ({ value, end, isNote, keys, onWriting, ...props })
           value={value}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          onFocus={focus(true)}
-          onBlur={focus(false)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           className="absolute inset-0 py-3 pl-4 pr-0 text-[16px] leading-[22px] text-text"
           style={{ textAlignVertical: "top", outlineWidth: 0, outlineStyle: "solid" }}
           {...keyProps(keys)}

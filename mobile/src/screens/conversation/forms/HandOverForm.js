@@ -29,6 +29,9 @@ const Form = ({ conversationId, teammates, act, disabled }) => {
   const { field, fieldState } = useController({ control, name: "assigneeId" });
   return (
     <>
+      <Text variant="small" weight="semibold" tone="soft" className="-mb-2 px-1">
+        {say("teammate")}
+      </Text>
       <ChipChoice
         label={say("teammate")}
         options={teammates.map(optionFor)}

@@ -2,14 +2,14 @@ import { useAttachments } from "../attachments";
 import { useDraft } from "./useDraft";
 
 /**
- * The reply or note being written: its text, link buttons and files. A note's words are kept apart
- * from a reply's, so that they cannot reach the customer by a slip.
+ * The reply or note being written: its text, link buttons and files. A note is kept apart
+ * from a reply, so that it cannot reach the customer by a slip.
  */
 export const useComposition = (conversationId, direction) => {
   const isNote = direction === "note";
   const [text, setText] = useDraft(conversationId, isNote && "note");
   const [storedButtons, storeButtons] = useDraft(conversationId, "buttons");
-  const files = useAttachments(conversationId);
+  const files = useAttachments(isNote ? `${conversationId}:note` : conversationId);
   const buttons = storedButtons && !isNote ? JSON.parse(storedButtons) : [];
   const setButtons = (list) => isNote || storeButtons(list.length > 0 ? JSON.stringify(list) : "");
   return {

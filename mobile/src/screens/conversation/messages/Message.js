@@ -62,7 +62,9 @@ export const Message = ({ message }) => {
   if (kind === "autoReply") {
     return (
       <QuietLine numberOfLines={2} onPress={onLongPress}>
-        {t("conversation.autoReply", { body: body.slice(0, 300).replace(/\s+/g, " ") })}
+        {t(details.bounce ? "conversation.bounce" : "conversation.autoReply", {
+          body: body.slice(0, 300).replace(/\s+/g, " "),
+        })}
       </QuietLine>
     );
   }

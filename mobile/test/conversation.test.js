@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
+import { openPlace } from "../src/hooks/places";
+import { launchAs, press, type, withServer } from "./support/app";
+
+const server = withServer();
+
+it("replies, notes, keeps its place, and hands over a chat", async () => {
+  const { business, ana, ben } = await server.call("addTeam");
+  const yuki = await server.call("newCustomer", "Yuki Mori", "web");
+  const chat = await server.call("receive", business, yuki, "Is harbor.example/bikes yours?");
+  const api = (...args) => server.call("api", business, "ana", ...args);
+  await api("post", "/quick-replies", { shortcut: "hours", body: "We are open 9 to 6." });
+  await launchAs(server, ana);
+  act(() => openPlace({ businessId: business.id, conversationId: chat.id }));
+  expect(await screen.findByRole("link", { name: "harbor.example/bikes" })).toBeTruthy();
+
+  const thread = () =>
+    screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted).props;
+  await screen.findByLabelText("Message");
+  const beforeTyping = thread();
+  fireEvent.changeText(screen.getByLabelText("Message"), "/ho");
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("/ho");
+  expect(thread()).toBe(beforeTyping);
+
+  await press(/^\/hours/);
+  await press("Send");
+  expect(await screen.findByRole("img", { name: "Sent" })).toBeTruthy();
+
+  await press("Write a note");
+  await type("Team note", "Wants two bikes");
+  await press("Add note");
+  await waitFor(() =>
+    expect(thread().data[0]).toMatchObject({ direction: "note", status: "sent" }),
+  );
+
+  act(() => thread().onScroll({ nativeEvent: { contentOffset: { y: 400 } } }));
+  await server.call("receive", business, yuki, "And on Sunday?");
+  await screen.findByRole("button", { name: "1 new message" });
+  expect(thread().data[0].body).toBe("Wants two bikes");
+  await press("1 new message");
+  expect(thread().data[0].body).toBe("And on Sunday?");
+
+  await press("Hand over");
+  await type("Note", "Needs refund");
+  fireEvent.press(screen.getAllByRole("button", { name: "Hand over" }).at(-1));
+  expect(await screen.findByText("Ana Martins handed this chat to Ben Okafor")).toBeTruthy();
+  expect(await api("get", `/conversations/${chat.id}`)).toMatchObject({ assigneeId: ben.id });
+});
