@@ -6,6 +6,7 @@ import { COMMANDS, EVENTS } from "#core/events";
 import { findConnection } from "../src/services/connections.js";
 import { apiAt, openSocket } from "./support/client.js";
 import { operationsOf, rowsOf } from "./support/probes.js";
+import { approvedTemplate } from "./support/templates.js";
 import { newCustomer, startWorld } from "./support/world.js";
 
 // Every route that answers without a sign-in. One that is missing here fails the first test.
@@ -55,6 +56,7 @@ const furnish = async (team, text) => {
   const form = new FormData();
   form.set("file", new Blob([text], { type: "application/pdf" }), `${text}.pdf`);
   await team.ana.api.post("/files", form);
+  await approvedTemplate(team, { body: text });
   for (const { method, inBusiness, namesItem, send } of operations) {
     if (method !== "POST" || !inBusiness || namesItem) continue;
     await send(callerFor(team.ana), { businessId, id: first.contactId, text });
