@@ -5,6 +5,7 @@ import { Readable } from "node:stream";
 import { after, before, it } from "node:test";
 import { receiveEmail } from "../src/services/email/receive.js";
 import { importEmails } from "../src/services/email/setup.js";
+import { createPasswordLink } from "../src/services/passwords.js";
 import { addMailTeam } from "./support/emails.js";
 import { composeEmail } from "./support/mailServers.js";
 import { startWorld } from "./support/world.js";
@@ -72,6 +73,14 @@ it("shows a sender's HTML as its text", async () => {
   const html = '<h1>Hi</h1><script>run()</script><img src="https://t.example/p"><p>1 &lt; 2</p>';
   await team.mail({ from, html });
   assert.equal((await onlyMessage(team)).message.body, "Hi\n\n1 < 2");
+});
+
+it("hides a password link that was sent to the shared mailbox", async () => {
+  const team = await newTeam();
+  const link = await createPasswordLink(world.app, team.ana.userId);
+  await team.mail({ from, text: `Open ${link}` });
+  const token = new URL(link).searchParams.get("token");
+  assert.ok(!JSON.stringify(await onlyMessage(team)).includes(token));
 });
 
 it("records what it cannot read where the team sees it", async () => {

@@ -12,6 +12,8 @@ const MOST_PARENTS = 50;
 const REPORT_TYPE = /^(message\/|text\/rfc822-headers)/;
 const REPORT_BYTES = 256 * 1024;
 const MAIL_ID = /<[^\s<>]{1,500}>/g;
+// Whoever signs in with the shared mailbox's address must not have their reset link shown to all.
+const PASSWORD_TOKEN = /(\/set-password\?token=)[\w-]+/g;
 
 /** An email that no retry will make readable. */
 export class UnreadableEmail extends Error {}
@@ -82,6 +84,7 @@ const fullTextOf = ({ headers, text, html }) => {
   try {
     return storable(onlyHtml ? textOfHtml(html) : (text ?? ""))
       .replaceAll("\r\n", "\n")
+      .replace(PASSWORD_TOKEN, "$1…")
       .trim();
   } catch (cause) {
     throw new UnreadableEmail("its HTML is too complex", { cause });
