@@ -6,7 +6,7 @@ import { isSignedWith } from "../channels/whatsapp/signature.js";
 import { amendMessages } from "./chats/amendments.js";
 import { ingestWithQuotes } from "./chats/quotes.js";
 import { reportStatuses } from "./chats/statuses.js";
-import { listConnections, markChannel } from "./connections.js";
+import { listConnections, markChannel, recallConnections } from "./connections.js";
 import { applyTemplateEvents } from "./templates/sync.js";
 import { applyPreferences, moveCustomers } from "./whatsappCustomers.js";
 
@@ -41,17 +41,29 @@ const store = async (app, { businessId, problem: before }, updates) => {
 const concerns = ({ externalId, settings }, { phoneNumberId, accountId }) =>
   phoneNumberId ? phoneNumberId === externalId : accountId === settings.accountId;
 
-/** Stores what the signature vouches for, and is false if that is none of the numbers named. */
-export const receiveWebhook = async (app, bytes, signature) => {
-  const connections = await listConnections(app, "whatsapp");
+/** The updates for each connection that the signature vouches for, and whether that is all of them. */
+const sortOut = (connections, bytes, signature) => {
   const appSecrets = [...new Set(connections.map(({ secrets }) => secrets.appSecret))];
   const signer = appSecrets.find((secret) => isSignedWith(secret, bytes, signature));
-  if (!signer) return false;
+  if (!signer) return { accepted: false, shares: [] };
 
   const updates = readUpdates(parse(bytes));
-  const updatesFor = (connection) => updates.filter((update) => concerns(connection, update));
-  const named = connections.filter((connection) => updatesFor(connection).length > 0);
-  const vouchedFor = named.filter(({ secrets }) => secrets.appSecret === signer);
-  await Promise.all(vouchedFor.map((connection) => store(app, connection, updatesFor(connection))));
-  return named.length === 0 || vouchedFor.length > 0;
+  const named = connections
+    .map((connection) => [connection, updates.filter((update) => concerns(connection, update))])
+    .filter(([, share]) => share.length > 0);
+  const shares = named.filter(([{ secrets }]) => secrets.appSecret === signer);
+  return {
+    shares,
+    accepted: named.length === 0 || shares.length > 0,
+    isWhole: new Set(shares.flatMap(([, share]) => share)).size === updates.length,
+  };
+};
+
+/** Stores what the signature vouches for, and is false if that is none of the numbers named. */
+export const receiveWebhook = async (app, bytes, signature) => {
+  let sorted = sortOut(await recallConnections(app, "whatsapp"), bytes, signature);
+  // Nothing is refused or skipped on the word of memory: the number may just have been connected.
+  if (!sorted.isWhole) sorted = sortOut(await listConnections(app, "whatsapp"), bytes, signature);
+  await Promise.all(sorted.shares.map(([connection, share]) => store(app, connection, share)));
+  return sorted.accepted;
 };
