@@ -8,12 +8,12 @@ const server = withServer();
 it("replies, notes, keeps its place, and hands over a chat", async () => {
   const { business, ana, ben } = await server.call("addTeam");
   const yuki = await server.call("newCustomer", "Yuki Mori", "web");
-  const chat = await server.call("receive", business, yuki, "Is harbor.example/bikes yours?");
+  const chat = await server.call("receive", business, yuki, "Is https://harbor.example/bikes yours?");
   const api = (...args) => server.call("api", business, "ana", ...args);
   await api("post", "/quick-replies", { shortcut: "hours", body: "We are open 9 to 6." });
   await launchAs(server, ana);
   act(() => openPlace({ businessId: business.id, conversationId: chat.id }));
-  expect(await screen.findByRole("link", { name: "harbor.example/bikes" })).toBeTruthy();
+  expect(await screen.findByRole("link", { name: "https://harbor.example/bikes" })).toBeTruthy();
 
   const thread = () =>
     screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted).props;
