@@ -145,6 +145,17 @@ describe("through Notifee", () => {
     await expectChatInLuna(chat, "<b>1 & 2");
   });
 
+  it("opens the chat whose notification started the app", async () => {
+    mockGateway = notifeeGateway;
+    await signIn({ serverUrl: server.url, ...ana });
+    const chat = await writeToLuna("From cold");
+    const detail = { notification: { data: placeOf(chat) } };
+    if (Platform.OS === "android") notifee.getInitialNotification.mockResolvedValueOnce(detail);
+    else await tellInBackground({ type: EventType.PRESS, detail });
+    render(<App />);
+    await expectChatInLuna(chat, "From cold");
+  });
+
   it("asks from the inbox, and once denied links to the system's settings", async () => {
     permit(AuthorizationStatus[Platform.OS === "ios" ? "NOT_DETERMINED" : "DENIED"]);
     await start(notifeeGateway);
