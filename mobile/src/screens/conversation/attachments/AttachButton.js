@@ -37,7 +37,6 @@ export const AttachButton = ({ files, disabled, more = [], className = "" }) => 
             <Row
               key={row.title}
               {...row}
-              aria-label={row.title}
               start={<Icon as={icon} tone="accentText" />}
               end={null}
               onPress={() => {

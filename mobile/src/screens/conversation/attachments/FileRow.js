@@ -76,7 +76,7 @@ export const FileRow = ({ file, tone }) => {
     <View className="flex-row items-center">
       <Pressable
         role="button"
-        aria-label={t(playable ? "files.play" : `files.${firstWay}`, { name })}
+        aria-label={`${t(`files.${playable ? "play" : firstWay}`, { name })} ${formatSize(file.size)}`}
         aria-busy={action.isPending}
         disabled={action.isPending}
         className="flex-1 active:opacity-60"
