@@ -109,7 +109,7 @@ describe("acting on a chat", { skip }, () => {
     await button(page, "Leave note mode").click();
 
     await button(page, "Attach").click();
-    await button(page, "Link button").click();
+    await page.getByRole("button", { name: /^Link button / }).click();
     await page.getByLabel("Button label").fill("Rates");
     await page.getByLabel("Link", { exact: true }).fill("ftp://harbor.example");
     await button(page, "Add button").click();
