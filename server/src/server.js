@@ -2,6 +2,8 @@ import { originOf } from "./platform/config.js";
 import { attachRealtime } from "./realtime/sockets.js";
 import { createHttpServer } from "./routes/http.js";
 
+const HANG_UP_EVERY_MS = 50;
+
 /** Serves an opened app: HTTP, sockets and workers. `stop` lets work in hand finish first. */
 export const startServer = async (app) => {
   const { config } = app;
@@ -16,7 +18,9 @@ export const startServer = async (app) => {
 
   const stop = async () => {
     realtime.stop();
-    await http.close();
+    // A connection that is busy at this moment would be kept alive for 72 s after its answer.
+    const hangingUp = setInterval(() => http.server.closeIdleConnections(), HANG_UP_EVERY_MS);
+    await http.close().finally(() => clearInterval(hangingUp));
     await Promise.all(stopWorkers.map((stopWorker) => stopWorker?.()));
   };
   return { url, http, stop };
