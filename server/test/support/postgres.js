@@ -26,7 +26,7 @@ export const startPostgres = async ({ durable = true, settings = [] } = {}) => {
     .concat("max_connections=300", durable ? [] : "fsync=off", settings)
     .map((setting) => `-c ${setting}`);
   const start = () => control("start", "-w", "-l", "server.log", "-o", options.join(" "));
-  const halt = () => control("stop", "-w", "-m", "immediate");
+  const halt = (mode = "immediate") => control("stop", "-w", "-m", mode);
 
   control("init", "-o", "-U postgres -A trust -E UTF8 --locale=C --no-sync");
   start();

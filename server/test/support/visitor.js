@@ -6,9 +6,15 @@ export const SITE = "https://shop.example";
 
 let addressCount = 0;
 
-/** A website's visitor, calling as the widget does, each from a network address of their own. */
+export const allowSite = (app, business) => setAllowedOrigins(app, business.id, [SITE]);
+
 export const newVisitor = async ({ app, url }, business) => {
-  await setAllowedOrigins(app, business.id, [SITE]);
+  await allowSite(app, business);
+  return visitorAt(url, business);
+};
+
+/** A website's visitor, calling as the widget does, each from a network address of their own. */
+export const visitorAt = async (url, business) => {
   const headers = { origin: SITE, "x-forwarded-for": `192.0.2.${++addressCount}` };
   const request = async (path, body, more) => {
     const response = await fetch(`${url}/api/v1/widget/${business.id}/${path}`, {
