@@ -19,3 +19,14 @@ export const openPlace = (place) => {
 };
 
 export const openPendingPlace = () => pendingPlace && openPlace(pendingPlace);
+
+/**
+ * From one business's Inbox to another's. The two routes keep their keys, so the navigators and
+ * the tab bar stay mounted and nothing animates. The other tabs start afresh.
+ */
+export const switchBusiness = (businessId) => {
+  const [{ key, state }] = navigationRef.getRootState().routes;
+  const inbox = state.routes.find(({ name }) => name === "Inbox");
+  const tabs = { key, name: "Tabs", params: { businessId }, state: { routes: [inbox] } };
+  navigationRef.resetRoot({ routes: [tabs] });
+};

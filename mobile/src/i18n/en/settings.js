@@ -2,8 +2,6 @@ export default {
   theme: "Theme",
   themes: { system: "System", light: "Light", dark: "Dark" },
   notifications: "Notifications",
-  away: "Away",
-  awayHint: "Your chats go to Unassigned when a customer writes",
   about: "Team Inbox {{version}} · {{host}}",
   signOutTitle: "Sign out?",
   signOutHint: "Saved chats and drafts are removed from this device, and it stops ringing.",

@@ -53,7 +53,9 @@ export const BusinessHeader = ({ end }) => {
             <Text variant="title" numberOfLines={1} className="shrink">
               {businessName}
             </Text>
-            <Icon as={ChevronDown} tone="muted" />
+            <View>
+              <Icon as={ChevronDown} tone="muted" />
+            </View>
           </View>
           <Status membership={memberships.find((each) => each.businessId === businessId)} />
         </View>

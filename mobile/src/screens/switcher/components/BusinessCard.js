@@ -8,7 +8,7 @@ import { Badge } from "../../../components/Badge";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { haptics } from "../../../device/haptics";
-import { openPlace } from "../../../hooks/places";
+import { openPlace, switchBusiness } from "../../../hooks/places";
 import { t } from "../../../i18n";
 import { Fact } from "./Fact";
 import { NotificationLine } from "./NotificationLine";
@@ -58,7 +58,8 @@ export const BusinessCard = memo(function BusinessCard({ onLeave, ...state }) {
   const open = (conversationId) => {
     haptics.tick();
     onLeave();
-    if (conversationId || !active) openPlace({ businessId, conversationId });
+    if (conversationId) openPlace({ businessId, conversationId });
+    else if (!active) switchBusiness(businessId);
   };
   const openNotifications = () => {
     onLeave();
