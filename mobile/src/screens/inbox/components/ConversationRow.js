@@ -7,6 +7,9 @@ import { actionsFor, swipesFor } from "../rowActions";
 import { RowContent } from "./RowContent";
 import { SwipeableRow } from "./SwipeableRow";
 
+// A browser that takes a swipe for a scroll holds back most of its moves.
+const SCROLLS_ONLY_VERTICALLY = { touchAction: "pan-y" };
+
 const asScreenReaderAction = (name) => ({ name, label: t(`inbox.actions.${name}`) });
 
 /** `current` marks the chat that is open beside the list. `on` holds the list's handlers. */
@@ -46,8 +49,11 @@ export const ConversationRow = memo(function ConversationRow({ aside, current, o
       }}
     >
       <Pressable
-        role={selecting ? "checkbox" : "button"}
-        aria-checked={checked}
+        // On the web another role is another element, and the long press would lose its finger.
+        role="button"
+        aria-pressed={checked}
+        accessibilityState={{ selected: checked }}
+        style={SCROLLS_ONLY_VERTICALLY}
         aria-current={current || undefined}
         accessibilityActions={[...actionsFor([conversation], business), "select"].map(
           asScreenReaderAction,

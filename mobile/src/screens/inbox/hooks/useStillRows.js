@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from "react";
 import { SECOND } from "#core/time";
 
-// A row that was left open must not keep the list from showing news.
+// Neither a row left open nor a touch that never ends may keep the list from showing news.
 const LONGEST_OPEN_MS = 10 * SECOND;
+const LONGEST_TOUCH_MS = 60 * SECOND;
 
 /**
  * `rows`, held as they were while a finger is on the list or a row is swiped aside, so that what is
@@ -17,8 +18,10 @@ export const useStillRows = (rows) => {
   if (!holding && held) setHeld(null);
 
   useEffect(() => {
-    if (touching || !swipedId) return undefined;
-    const timer = setTimeout(setSwipedId, LONGEST_OPEN_MS, null);
+    if (!touching && !swipedId) return undefined;
+    const timer = touching
+      ? setTimeout(setTouching, LONGEST_TOUCH_MS, false)
+      : setTimeout(setSwipedId, LONGEST_OPEN_MS, null);
     return () => clearTimeout(timer);
   }, [touching, swipedId]);
 
