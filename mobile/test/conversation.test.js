@@ -8,7 +8,12 @@ const server = withServer();
 it("replies, notes, keeps its place, and hands over a chat", async () => {
   const { business, ana, ben } = await server.call("addTeam");
   const yuki = await server.call("newCustomer", "Yuki Mori", "web");
-  const chat = await server.call("receive", business, yuki, "Is https://harbor.example/bikes yours?");
+  const chat = await server.call(
+    "receive",
+    business,
+    yuki,
+    "Is https://harbor.example/bikes yours?",
+  );
   const api = (...args) => server.call("api", business, "ana", ...args);
   await api("post", "/quick-replies", { shortcut: "hours", body: "We are open 9 to 6." });
   await launchAs(server, ana);
@@ -18,10 +23,13 @@ it("replies, notes, keeps its place, and hands over a chat", async () => {
   const thread = () =>
     screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.inverted).props;
   await screen.findByLabelText("Message");
-  const beforeTyping = thread();
-  fireEvent.changeText(screen.getByLabelText("Message"), "/ho");
-  expect(screen.getByLabelText("Message")).toHaveDisplayValue("/ho");
-  expect(thread()).toBe(beforeTyping);
+  // The chat's own loading can redraw the list during an early try. Typing would do so in all.
+  await waitFor(() => {
+    const beforeTyping = thread();
+    for (const text of ["/h", "/ho"]) fireEvent.changeText(screen.getByLabelText("Message"), text);
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("/ho");
+    expect(thread() === beforeTyping).toBe(true);
+  });
 
   await press(/^\/hours/);
   await press("Send");
