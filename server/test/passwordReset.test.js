@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
 import { after, before, describe, it } from "node:test";
-import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
 import { HOUR, MINUTE } from "#core/time";
 import { findUserByEmail } from "../src/repositories/users.js";
 import { insertSession } from "../src/repositories/sessions.js";
 import { apiAt } from "./support/client.js";
 import { commandJson, startProcess } from "./support/command.js";
+import { startSmtp } from "./support/mailServers.js";
 import { removeFolder, scratchFolder } from "./support/programs.js";
 import { until } from "./support/until.js";
 import { PASSWORD, startWorld } from "./support/world.js";
@@ -20,39 +18,24 @@ const setPassword = async (link) => {
 };
 
 describe("a password reset by email", () => {
-  const mails = [];
-  const refusedOnce = new Set();
   let smtp, world, business, open;
 
   before(async () => {
-    smtp = new SMTPServer({
-      disabledCommands: ["AUTH", "STARTTLS"],
-      disableReverseLookup: true,
-      onRcptTo: ({ address }, _, done) =>
-        done(
-          refusedOnce.delete(address) && Object.assign(new Error("Later"), { responseCode: 451 }),
-        ),
-      onData: async (stream, _, done) => {
-        mails.push(await simpleParser(stream));
-        done();
-      },
-    });
-    await once(smtp.listen(0, "127.0.0.1"), "listening");
-    const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-    world = await startWorld({ settings: { SMTP_URL, MAIL_FROM: "inbox@example.com" } });
+    smtp = await startSmtp();
+    world = await startWorld({ settings: { SMTP_URL: smtp.url, MAIL_FROM: "inbox@example.com" } });
     ({ business } = await world.addTeam());
     open = apiAt(`${world.url}/api/v1`);
   });
   after(async () => {
     await world.close();
-    smtp.close();
+    await smtp.close();
   });
 
   const newAgent = () => world.join(business, "Cleo Park");
   const ask = (email) => open.call("POST", "/auth/reset", { email });
   const signIn = async (email, password) =>
     (await open.call("POST", "/auth/sign-in", { email, password })).status;
-  const mailTo = (email) => mails.find(({ to }) => to.value[0].address === email);
+  const mailTo = (email) => smtp.sent.find(({ recipients }) => recipients.includes(email));
   const linkFor = async (email) => (await until(() => mailTo(email))).text.match(/http\S+/)[0];
 
   it("sends a link that works once, ends other sign-ins and lifts a lock-out", async () => {
@@ -108,7 +91,7 @@ describe("a password reset by email", () => {
 
   it("answers although the mail server refuses, and tries again", async () => {
     const { email } = await newAgent();
-    refusedOnce.add(email);
+    smtp.trouble.push(451);
     assert.equal((await ask(email)).status, 200);
     assert.equal(await setPassword(await linkFor(email)), 200);
     assert.ok(world.logLines.some((line) => line.includes("was not accepted")));

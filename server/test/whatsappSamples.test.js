@@ -1,6 +1,5 @@
 // Webhook bodies from other projects' test data. They are not ours to publish, so they may be absent.
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { after, before, describe, it } from "node:test";
@@ -102,8 +101,8 @@ describe("sample webhooks", { skip: files.length === 0 && "the samples are absen
       body: "Earlier",
       direction: value.statuses || field === "smb_message_echoes" ? "out" : "in",
       details: value.messages?.[0].reaction ? { reaction: "👍" } : {},
-      // A campaign's queued message is one that the reply worker leaves alone.
-      ...(value.statuses && { status: "queued", campaignId: randomUUID(), passive: true }),
+      // Backing off, so that the reply worker leaves it alone.
+      ...(value.statuses && { status: "queued", sendAfter: "2999-01-01T00:00:00.000Z" }),
     };
     await ingest(world.app, business.id, [{ channel: "whatsapp", sender: SENDER, message }]);
     if (/resume|signup/.test(value.user_preferences?.[0].value)) {
