@@ -5,6 +5,8 @@ import { Text } from "../../../components/Text";
 import { t } from "../../../i18n";
 import { formatReportDay } from "../lines";
 
+const COLUMNS = ["flex-[1.7]", "flex-1 text-right", "flex-1 text-right", "flex-[1.5] text-right"];
+
 const Line = ({ cells, heading }) => (
   <View role="row" className="flex-row items-center gap-1 px-4 py-2.5">
     {cells.map((cell, column) => (
@@ -14,7 +16,7 @@ const Line = ({ cells, heading }) => (
         variant="small"
         tone={heading ? "muted" : "text"}
         weight={heading ? "semibold" : "regular"}
-        className={column === 0 ? "flex-[1.3]" : "flex-1 text-right"}
+        className={COLUMNS[column]}
       >
         {cell}
       </Text>
