@@ -56,11 +56,12 @@ export const NotificationBanner = () => {
       >
         <Pressable
           role="button"
-          aria-label={t("notifications.banner", { title, body })}
           onPress={open}
           className="flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-70"
         >
-          <Avatar name={businessName} size={38} square />
+          <View role="img" aria-label={t("notifications.banner")}>
+            <Avatar name={businessName} size={38} square />
+          </View>
           <View className="flex-1">
             <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
               {title}

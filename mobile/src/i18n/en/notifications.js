@@ -12,7 +12,7 @@ export default {
   nobodyElse: "Nobody else at {{business}} is notified of new chats.",
   offer: "Get notified of new messages",
   notNow: "Not now",
-  banner: "Open notification. {{title}}: {{body}}",
+  banner: "Open notification.",
   hideBanner: "Hide notification",
 
   title: "Notifications",

@@ -11,7 +11,7 @@ export default {
   longestWait: "Longest wait {{span}}",
   waiting: "{{amount}} waiting · longest {{span}}",
   nothingWaiting: "Nothing waiting",
-  closing: "A reply window closes in {{span}}",
+  closing: "Window closes in {{span}}",
   answer: "Answer",
   openUrgent: "Opens the most urgent chat",
   openNotifications: "Opens notification settings",

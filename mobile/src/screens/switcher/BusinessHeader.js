@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useCallback, useState } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { useWaited } from "../../components/ChatBadges";
 import { Icon } from "../../components/Icon";
@@ -13,6 +13,9 @@ import { formatSpan } from "../../i18n/format";
 import { BusinessList } from "./components/BusinessList";
 import { OthersButton } from "./components/OthersButton";
 import { useNextWindows } from "./hooks/useNextWindows";
+
+// On a narrower phone the name needs the avatar's room.
+const ROOMY_WIDTH = 375;
 
 const Status = ({ membership }) => {
   const waited = useWaited(membership?.oldestWaitingSince);
@@ -37,6 +40,7 @@ export const BusinessHeader = ({ end }) => {
   const [switching, setSwitching] = useState(false);
   const open = () => setSwitching(true);
   const close = useCallback(() => setSwitching(false), []);
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const others = memberships.filter((each) => each.businessId !== businessId);
 
   return (
@@ -47,7 +51,7 @@ export const BusinessHeader = ({ end }) => {
         onPress={open}
         className="flex-1 flex-row items-center gap-2.5 py-3 pl-4 pr-1 active:opacity-70"
       >
-        <Avatar name={businessName} size={40} square />
+        {roomy && <Avatar name={businessName} size={40} square />}
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
             <Text variant="title" numberOfLines={1} className="shrink">
