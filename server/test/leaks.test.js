@@ -3,6 +3,7 @@ import { subscribe } from "node:diagnostics_channel";
 import { after, before, describe, it } from "node:test";
 import { io } from "socket.io-client";
 import { COMMANDS, EVENTS } from "#core/events";
+import { DAY, toIso } from "#core/time";
 import { findConnection } from "../src/services/connections.js";
 import { apiAt, openSocket } from "./support/client.js";
 import { operationsOf, rowsOf } from "./support/probes.js";
@@ -64,6 +65,12 @@ const furnish = async (team, text) => {
       await send(callerFor(team.ana), { businessId, id, text });
     }
   }
+  await team.ana.api.post("/contacts", { name: `Omar ${text}`, phone: "+447400123456" });
+  await team.ana.api.post("/campaigns", {
+    audienceType: "all",
+    templateId: template.id,
+    scheduledAt: toIso(world.clock.now() + DAY),
+  });
   return first;
 };
 
@@ -76,7 +83,7 @@ before(async () => {
   await furnish(other, "ordinary");
   stored = await rowsOf(world.app.db, watched.business.id);
   ids = oneIdOfEachKind(stored);
-  assert.ok(ids.length >= 8, "The watched business holds too little to tell anything.");
+  assert.ok(ids.length >= 9, "The watched business holds too little to tell anything.");
 });
 after(() => world.close());
 
@@ -138,7 +145,12 @@ describe("every route", () => {
 
   it("finds nothing by another business's ids, in its path, query or body", async () => {
     const businessId = other.business.id;
-    const ownIds = oneIdOfEachKind(await rowsOf(world.app.db, businessId));
+    const own = await rowsOf(world.app.db, businessId);
+    // Where the path names its kind of thing, no other id would get as far as the body.
+    const ownIdsFor = (path) => {
+      const table = path.match(/(\w+)\/\{id\}/)?.[1];
+      return oneIdOfEachKind(own[table] ? [own[table]] : own);
+    };
     const attempt = async ({ name, send }, target) => {
       const { status, body } = await send(callerFor(other.ana), { businessId, ...target });
       assert.ok(status < 500, `${name} failed with ${status}`);
@@ -146,12 +158,12 @@ describe("every route", () => {
       return status;
     };
     for (const operation of guarded().filter(({ inBusiness }) => inBusiness)) {
-      const { name, namesItem, carriesId } = operation;
+      const { name, path, namesItem, carriesId } = operation;
       for (const id of namesItem || carriesId ? ids : [chat.id]) {
         const status = await attempt(operation, { pathId: id });
         if (namesItem) assert.ok(status >= 400, `${name} took another business's id`);
         if (!namesItem || !carriesId) continue;
-        await Promise.all(ownIds.map((pathId) => attempt(operation, { pathId, id })));
+        await Promise.all(ownIdsFor(path).map((pathId) => attempt(operation, { pathId, id })));
       }
     }
     await assertUntouched();
