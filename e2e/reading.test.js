@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
+import { HOUR, toIso } from "#core/time";
 import { setConnectionProblem } from "../server/src/repositories/connections.js";
+import { changeChats } from "../server/src/services/chats/work.js";
+import { addMailTeam } from "../server/test/support/emails.js";
+import { startSmtp } from "../server/test/support/mailServers.js";
 import { until } from "../server/test/support/until.js";
+import { newCustomer } from "../server/test/support/world.js";
 import { accessibilityProblems, skip } from "./support/browser.js";
 import { button, messageBox, startChat, threadOf } from "./support/chat.js";
 import { EVERY_KIND } from "./support/everyKind.js";
@@ -133,5 +138,36 @@ describe("reading a thread", { skip }, () => {
       assert.deepEqual(await accessibilityProblems(page), []);
     }
     assert.deepEqual(page.problems, []);
+  });
+
+  it("shows an email's subject and full text, and where a visitor was last seen", async (t) => {
+    const { world } = stage;
+    const smtp = await startSmtp();
+    t.after(() => smtp.close());
+    const { ana, business, mail, receive } = await addMailTeam(world, smtp);
+    const pathOf = ({ id }) => `/b/${business.id}/chat/${id}`;
+    await mail({
+      from: "Zoe <zoe@example.com>",
+      subject: "Order 77",
+      text: "It fits.\n\nOn 4 May 2026, Ana <ana@harbor.example> wrote:\n> Does the helmet fit?",
+    });
+    const page = await stage.open(ana, { path: pathOf((await ana.view("waiting"))[0]) });
+    await page.getByText("Order 77").last().waitFor();
+    await button(page, "Show full email").click();
+    await page.getByRole("dialog").getByText("Does the helmet fit?").waitFor();
+
+    const visit = await receive(newCustomer("Yuki Mori", "web"), "Hello");
+    await changeChats(world.app, async (work) => {
+      const chat = await work.lock(business.id, visit.id);
+      const visitorLeftAt = toIso(world.clock.now() - 3.5 * HOUR);
+      chat.set({
+        currentPageUrl: "https://harbor.example/shipping",
+        details: { pageTitle: "Shipping", visitorLeftAt },
+      });
+    });
+    await page.goto(world.url + pathOf(visit));
+    await page.getByRole("link", { name: "Last seen 3 h ago on Shipping · /shipping" }).waitFor();
+    await page.getByRole("link", { name: /^Yuki Mori/ }).click();
+    await page.waitForURL(`**/contact/${visit.contactId}`);
   });
 });
