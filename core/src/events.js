@@ -8,6 +8,7 @@ export const EVENTS = {
   presenceChanged: "presence:changed",
   resourceChanged: "resource:changed",
   contactsErased: "contacts:erased",
+  contactsMerged: "contacts:merged",
   membershipsChanged: "memberships:changed",
   membershipSummary: "membership:summary",
   notification: "notification",

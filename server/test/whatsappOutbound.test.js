@@ -131,6 +131,16 @@ describe("a send that the platform turns down", () => {
     assert.equal((await team.ana.chat(team.chat)).contact.optedOut, true);
   });
 
+  it("waits for the file storage, and says so if its file is gone", async (t) => {
+    const { ana, replyBecomes, handset } = await whatsappChat(world);
+    const attachments = [await upload({ ana }, "bill.pdf", "application/pdf")];
+    t.mock.method(world.app.files, "read", () => Promise.reject(new Error("away")), { times: 1 });
+    await replyBecomes("Here", "read", { attachments });
+    assert.equal(handset().length, 2);
+    await world.app.files.remove(attachments[0].id);
+    assert.equal((await replyBecomes("Again", "failed", { attachments })).errorCode, "no_file");
+  });
+
   it("on a dead token waits again from its old time, tells admins once, and can be retried", async () => {
     const { ana, chat, whatsapp, customer, problem, replyBecomes } = await whatsappChat(world);
     const alarms = [];

@@ -1,12 +1,13 @@
 import { STOPPED_MARKETING } from "../channels/whatsapp/failures.js";
 import { updateContact } from "../repositories/contacts.js";
-import { awaitsMedia, COPY_MEDIA } from "../services/whatsappMedia.js";
+import { deleteUnusedFiles } from "../repositories/files.js";
+import { awaitsMedia, COPY_MEDIA, REMOVE_MEDIA } from "../services/whatsappMedia.js";
 import { SEND_READ_RECEIPT } from "../services/whatsappReceipts.js";
 
 const mediaToCopy = ({ messages }) =>
   [...messages.values()]
     .filter(({ before, after }) => !before && awaitsMedia(after))
-    .map(({ after }) => ({ conversationId: after.conversationId, messageId: after.id }));
+    .map(({ after }) => ({ businessId: after.businessId, messageId: after.id }));
 
 const readings = ({ before, conversation }) => {
   const { id: conversationId, businessId, lastSeq, unreadCount } = conversation;
@@ -28,7 +29,20 @@ const jobsFor = (chats) =>
 const showsStop = ({ before, after }) =>
   after.errorCode === STOPPED_MARKETING && before?.errorCode !== STOPPED_MARKETING;
 
+const withdrawnFileIds = ({ messages }) =>
+  [...messages.values()]
+    .filter(({ after }) => after.details.deleted)
+    .flatMap(({ before }) => before?.attachments ?? [])
+    .flatMap(({ id }) => id ?? []);
+
+/** A deleted message's file can be downloaded no more from this commit on. A job removes its bytes. */
+const forgetWithdrawnFiles = async (app, chats, tx) => {
+  const ids = onWhatsapp(chats).flatMap(withdrawnFileIds);
+  if (ids.length > 0) await app.jobs.enqueue(tx, REMOVE_MEDIA, await deleteUnusedFiles(tx, ids));
+};
+
 export const beforeCommit = async (app, { chats }, tx) => {
+  await forgetWithdrawnFiles(app, chats, tx);
   for (const [queue, items] of jobsFor(chats)) await app.jobs.enqueue(tx, queue, items);
   for (const { conversation, messages } of onWhatsapp(chats)) {
     if (![...messages.values()].some(showsStop)) continue;

@@ -33,5 +33,15 @@ export const listUnclaimedFiles = (db, olderThan) =>
 
 export const deleteFile = (db, id) => db.deleteFrom("files").where("id", "=", id).execute();
 
+/** Forgets those of the files that no message in their chat holds any more, and gives them. */
+export const deleteUnusedFiles = async (tx, ids) => {
+  const { rows } = await sql`
+    delete from files f where id = any(${ids}) and not exists (
+      select from messages where conversation_id = f.conversation_id
+        and attachments @> jsonb_build_array(jsonb_build_object('id', f.id))
+    ) returning id`.execute(tx);
+  return rows;
+};
+
 export const listFileIds = async (db) =>
   (await db.selectFrom("files").select("id").execute()).map(({ id }) => id);

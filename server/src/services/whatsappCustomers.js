@@ -1,6 +1,7 @@
-// What WhatsApp tells about a customer, apart from their messages.
+// Who a WhatsApp customer is, and what they have chosen.
+import { storableDeep } from "#core/text";
 import { toIso } from "#core/time";
-import { keysAfterMove } from "../channels/whatsapp/identity.js";
+import { isSomeoneElse, keysAfterMove } from "../channels/whatsapp/identity.js";
 import { updateContact } from "../repositories/contacts.js";
 import { lockConversationsOfContacts } from "../repositories/conversations.js";
 import * as identities from "../repositories/identities.js";
@@ -8,28 +9,48 @@ import { linkFreeKeys, saveMarketingChoice, unlinkKeys } from "../repositories/w
 import { storeArrivals } from "./chats/ingest.js";
 import { resolveSenders } from "./chats/senders.js";
 import { sharingCommits } from "./chats/sharingCommits.js";
+import { changeChats } from "./chats/work.js";
+import { mergeContact } from "./contacts/merge.js";
+import { announceResource } from "./resources.js";
 
-const move = async ({ tx }, chat, to) => {
-  const { businessId, contact } = chat.conversation;
-  const keys = await identities.listIdentityKeys(tx, contact.id);
-  const { added, removed } = keysAfterMove(contact.id, keys, to);
-  await unlinkKeys(tx, contact.id, removed);
-  await linkFreeKeys(tx, businessId, contact.id, added);
-
-  const { phones } = to;
-  const holders = await identities.findContactsByAddress(tx, businessId, { phones, emails: [] });
-  if (phones.length === 0 || holders.length > 0) return;
-  await updateContact(tx, contact, { phone: phones[0] });
-  chat.set({ contact: { ...contact, phone: phones[0] } });
+/** The chat's contact is `sender`: they take in any other contact who is too, and get the number. */
+export const recognise = async (app, work, chat, sender) => {
+  const { tx } = work;
+  const { businessId, contactId } = chat.conversation;
+  const { keys, phones } = sender;
+  const numberHolders = () =>
+    identities.findContactsByAddress(tx, businessId, { phones, emails: [] });
+  const found = [
+    ...(await identities.findContactsByKeys(tx, businessId, keys)),
+    ...(await numberHolders()),
+  ];
+  for (const id of new Set(found.map((contact) => contact.id))) {
+    if (id === contactId || isSomeoneElse(await identities.listIdentityKeys(tx, id), sender))
+      continue;
+    await mergeContact(app, work, chat, id);
+  }
+  if (phones.length === 0 || (await numberHolders()).length > 0) return;
+  const [phone] = phones;
+  await updateContact(tx, chat.conversation.contact, { phone });
+  for (const one of work.adopt(await lockConversationsOfContacts(tx, businessId, [contactId]))) {
+    one.set({ contact: { ...one.conversation.contact, phone } });
+  }
+  work.onCommit(() => announceResource(app, businessId, "contacts"));
 };
 
 /** A changed number or user id: `arrival` is its notice in the chat, and `to` the new sender. */
-export const moveCustomers = sharingCommits(async (work, businessId, moves) => {
-  for (const { arrival, to } of moves) {
+export const moveCustomer = (app, businessId, move) =>
+  changeChats(app, async (work) => {
+    const { arrival, to } = storableDeep(move);
     const [noticed] = await storeArrivals(work, businessId, [arrival]);
-    if (noticed) await move(work, noticed.chat, to);
-  }
-});
+    if (!noticed) return;
+    const { contactId } = noticed.chat.conversation;
+    await recognise(app, work, noticed.chat, to);
+    const keys = await identities.listIdentityKeys(work.tx, contactId);
+    const { added, removed } = keysAfterMove(contactId, keys, to);
+    await unlinkKeys(work.tx, contactId, removed);
+    await linkFreeKeys(work.tx, businessId, contactId, added);
+  });
 
 /** The platform's own stop and resume for marketing, each `{ sender, stopped, at }`. */
 export const applyPreferences = sharingCommits(async (work, businessId, preferences) => {

@@ -1,10 +1,12 @@
 import { LIMITS } from "#core/limits";
-import { cloudApiOf } from "../channels/whatsapp/connection.js";
-import { findMessage } from "../repositories/messages.js";
+import { withCloudApi } from "../channels/whatsapp/connection.js";
+import { findMessagesByIds } from "../repositories/messages.js";
+import { lockMessages } from "./chats/lockMessages.js";
 import { changeChats } from "./chats/work.js";
-import { claimAttachments, storeFile } from "./files.js";
+import { claimAttachments, discardFiles, storeFile } from "./files.js";
 
 export const COPY_MEDIA = "whatsapp-media";
+export const REMOVE_MEDIA = "whatsapp-deleted-media";
 
 const GONE = "WhatsApp no longer has this file. Ask them to send it again.";
 // By error code. Anything else, a dead token included, may be mended before the next try.
@@ -18,24 +20,26 @@ const LOST_FOR_GOOD = new Map([
 export const awaitsMedia = (message) =>
   Boolean(message?.delivery.mediaId && message.attachments[0]?.pending);
 
-const settle = (app, { businessId, conversationId, id }, attachment) =>
+/** False if the message was deleted meanwhile, or its contact erased. */
+const settle = (app, { businessId, id }, attachment) =>
   changeChats(app, async (work) => {
-    // Meanwhile the message may have been deleted, or its contact erased.
-    const [chat] = await work.lockAll(businessId, [conversationId]);
-    const message = await findMessage(work.tx, conversationId, id);
-    if (!awaitsMedia(message)) return;
+    const message = (await lockMessages(work, businessId, { ids: [id] })).get(id);
+    if (!awaitsMedia(message)) return false;
+    const chat = await work.lock(businessId, message.conversationId);
     if (attachment.id) await claimAttachments(work.tx, chat.conversation, [attachment]);
     chat.amend(message, { attachments: [attachment] });
+    return true;
   });
 
 /** Streams a message's file from the platform to our storage. Throws if it should be tried again. */
-export const copyMedia = async (app, { conversationId, messageId }, { isLastTry }) => {
-  const message = await findMessage(app.db, conversationId, messageId);
+export const copyMedia = async (app, { businessId, messageId }, { isLastTry }) => {
+  const [message] = await findMessagesByIds(app.db, businessId, { ids: [messageId] });
   if (!awaitsMedia(message)) return;
-  const { businessId, delivery } = message;
   const { name, mime } = message.attachments[0];
   const download = async () => {
-    const source = await (await cloudApiOf(app, businessId)).downloadMedia(delivery.mediaId);
+    const source = await withCloudApi(app, businessId, (api) =>
+      api.downloadMedia(message.delivery.mediaId),
+    );
     return storeFile(app, { businessId, source, name, mime, maxBytes: LIMITS.inboundFileBytes });
   };
   const attachment = await download().catch((error) => {
@@ -46,5 +50,6 @@ export const copyMedia = async (app, { conversationId, messageId }, { isLastTry 
       error: LOST_FOR_GOOD.get(error.code) ?? "This file could not be fetched.",
     };
   });
-  await settle(app, message, attachment);
+  const isWanted = await settle(app, message, attachment);
+  if (attachment.id && !isWanted) await discardFiles(app, [attachment]);
 };

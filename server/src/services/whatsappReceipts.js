@@ -1,5 +1,5 @@
 import { DeliveryError } from "../channels/DeliveryError.js";
-import { cloudApiOf } from "../channels/whatsapp/connection.js";
+import { withCloudApi } from "../channels/whatsapp/connection.js";
 import { findLastReadMessage } from "../repositories/whatsapp.js";
 
 export const SEND_READ_RECEIPT = "whatsapp-receipts";
@@ -9,7 +9,7 @@ export const sendReadReceipt = async (app, reading) => {
   const message = await findLastReadMessage(app.db, reading);
   if (!message?.externalId) return;
   try {
-    await (await cloudApiOf(app, reading.businessId)).markRead(message.externalId);
+    await withCloudApi(app, reading.businessId, (api) => api.markRead(message.externalId));
   } catch (error) {
     // Such as for a message over 30 days old, which nobody needs to hear about.
     const isRefused = error instanceof DeliveryError && !error.retryable;

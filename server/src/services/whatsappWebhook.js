@@ -4,11 +4,13 @@ import { isAccessProblem } from "../channels/whatsapp/failures.js";
 import { readUpdates } from "../channels/whatsapp/inbound.js";
 import { isSignedWith } from "../channels/whatsapp/signature.js";
 import { amendMessages } from "./chats/amendments.js";
-import { ingestWithQuotes } from "./chats/quotes.js";
+import { storeArrivals } from "./chats/ingest.js";
+import { addQuotes } from "./chats/quotes.js";
+import { sharingCommits } from "./chats/sharingCommits.js";
 import { reportStatuses } from "./chats/statuses.js";
 import { listConnections, markChannel, recallConnections } from "./connections.js";
 import { applyTemplateEvents } from "./templates/sync.js";
-import { applyPreferences, moveCustomers } from "./whatsappCustomers.js";
+import { applyPreferences, moveCustomer, recognise } from "./whatsappCustomers.js";
 
 const parse = (bytes) => {
   try {
@@ -25,11 +27,35 @@ const problemAfter = (before, problems, reports) => {
   return before && !isAccessProblem(before) && isSending ? null : undefined;
 };
 
+const takeIn = sharingCommits(async (work, businessId, arrivals, app) => {
+  const stored = await storeArrivals(work, businessId, arrivals);
+  await addQuotes(work, businessId, stored);
+  // Someone who hid their number has shown it, and did not get it because another contact has it.
+  for (const {
+    chat,
+    arrival: { sender },
+  } of stored) {
+    if (sender.phones.length > 0 && !chat.conversation.contact.phone)
+      await recognise(app, work, chat, sender);
+  }
+});
+
+/** A message from the old number must come before its move, and one from the new number after. */
+const takeInAround = async (app, businessId, arrivals, moves) => {
+  const newKeys = new Set(moves.flatMap(({ to }) => to.keys));
+  const isMoved = ({ sender }) => sender.keys.some((key) => newKeys.has(key));
+  await takeIn(
+    app,
+    businessId,
+    arrivals.filter((arrival) => !isMoved(arrival)),
+  );
+  for (const move of moves) await moveCustomer(app, businessId, move);
+  await takeIn(app, businessId, arrivals.filter(isMoved));
+};
+
 const store = async (app, { businessId, problem: before }, updates) => {
   const all = (part) => updates.flatMap((update) => update[part] ?? []);
-  // Moves come first, so that a message from a new number finds its contact.
-  await moveCustomers(app, businessId, all("moves"));
-  await ingestWithQuotes(app, businessId, all("arrivals"));
+  await takeInAround(app, businessId, all("arrivals"), all("moves"));
   await amendMessages(app, businessId, all("amendments"));
   await reportStatuses(app, businessId, all("reports"));
   await applyPreferences(app, businessId, all("preferences"));

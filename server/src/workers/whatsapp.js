@@ -1,5 +1,5 @@
 import { PULL_TEMPLATES, pullTemplates } from "../services/templates/sync.js";
-import { COPY_MEDIA, copyMedia } from "../services/whatsappMedia.js";
+import { COPY_MEDIA, copyMedia, REMOVE_MEDIA } from "../services/whatsappMedia.js";
 import { SEND_READ_RECEIPT, sendReadReceipt } from "../services/whatsappReceipts.js";
 
 const retried = (retryLimit) => ({
@@ -12,6 +12,7 @@ const retried = (retryLimit) => ({
 export const queues = {
   // About a day of tries. The heartbeat frees a download that a crash cut off.
   [COPY_MEDIA]: { ...retried(36), heartbeatSeconds: 60 },
+  [REMOVE_MEDIA]: retried(36),
   [SEND_READ_RECEIPT]: retried(5),
   // Under the "short" policy, a burst of webhooks leaves one waiting job for each business.
   [PULL_TEMPLATES]: { ...retried(12), policy: "short" },
@@ -43,6 +44,7 @@ export const start = async (app) => {
   const stops = [
     // Two, so that one slow download does not hold up every later photo.
     await work(COPY_MEDIA, copyMedia, { localConcurrency: 2 }),
+    await work(REMOVE_MEDIA, async (_, { id }) => app.files.remove(id)),
     await work(SEND_READ_RECEIPT, sendReadReceipt),
     await work(PULL_TEMPLATES, (_, { businessId }) => pullTemplates(app, businessId)),
   ];

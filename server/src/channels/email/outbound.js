@@ -6,6 +6,7 @@ import { listThreadEmails } from "../../repositories/mailboxes.js";
 import { findConnection } from "../../services/connections.js";
 import { requireBusiness } from "../../services/team.js";
 import { DeliveryError } from "../DeliveryError.js";
+import { openAttachment } from "../openAttachment.js";
 import { externalIdOf, ownMailId } from "./ids.js";
 import { isPasswordRefusal, PASSWORD_REFUSED, smtpTransport } from "./servers.js";
 
@@ -65,13 +66,7 @@ export const send = async (app, { message, conversation }) => {
   const business = await requireBusiness(app.db, message.businessId);
   const { subject, references } = message.delivery;
   const messageId = ownMailId(message, address);
-  const attachments = await Promise.all(
-    message.attachments.map(async ({ id, name, mime }) => ({
-      filename: name,
-      contentType: mime,
-      content: await app.files.read(id),
-    })),
-  );
+  const attachments = [];
 
   // A broken link before the last byte means that nothing went out; after it, nobody knows.
   let handedOver = false;
@@ -80,6 +75,10 @@ export const send = async (app, { message, conversation }) => {
     done();
   });
   try {
+    for (const file of message.attachments) {
+      const content = await openAttachment(app, file);
+      attachments.push({ filename: file.name, contentType: file.mime, content });
+    }
     await transport.sendMail({
       from: { name: business.name, address },
       to: { address: addressOf(conversation) },
@@ -92,7 +91,7 @@ export const send = async (app, { message, conversation }) => {
     });
   } catch (error) {
     for (const { content } of attachments) content.destroy();
-    throw failureOf(error, handedOver);
+    throw error instanceof DeliveryError ? error : failureOf(error, handedOver);
   }
   return { externalId: externalIdOf(messageId) };
 };

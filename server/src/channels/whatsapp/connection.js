@@ -1,4 +1,4 @@
-import { findConnection } from "../../services/connections.js";
+import { findConnection, markChannel } from "../../services/connections.js";
 import { DeliveryError } from "../DeliveryError.js";
 import { cloudApi } from "./client.js";
 
@@ -11,4 +11,14 @@ export const cloudApiOf = async (app, businessId) => {
     });
   }
   return { ...cloudApi(app.config.whatsappApiUrl, connection), connection };
+};
+
+/** Runs `call(api)`, and marks the channel if its failure shows that the connection is broken. */
+export const withCloudApi = async (app, businessId, call) => {
+  try {
+    return await call(await cloudApiOf(app, businessId));
+  } catch (error) {
+    if (error.brokenChannel) await markChannel(app, businessId, "whatsapp", error.message);
+    throw error;
+  }
 };

@@ -25,6 +25,14 @@ export const senderOf = ({ digits, userId, name, username }) => ({
   fallbackName: digits ? undefined : username || "WhatsApp user",
 });
 
+/** Whether a contact with these `keys` is another WhatsApp user, who had the number before. */
+export const isSomeoneElse = (keys, sender) => {
+  const [theirs, [senders]] = [keys, sender.keys].map((all) =>
+    all.filter((key) => key.startsWith(USER_KEY)),
+  );
+  return Boolean(senders) && theirs.length > 0 && !theirs.includes(senders);
+};
+
 /** The send's address. The id they wrote from is surer than a number that someone typed. */
 export const recipientOf = (keys, phone) => {
   // A late message from a number that they gave up must not draw replies there.

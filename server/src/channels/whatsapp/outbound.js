@@ -3,6 +3,7 @@ import { listIdentityKeys } from "../../repositories/identities.js";
 import { linkFreeKeys } from "../../repositories/whatsapp.js";
 import { markChannel } from "../../services/connections.js";
 import { DeliveryError } from "../DeliveryError.js";
+import { openAttachment } from "../openAttachment.js";
 import { cloudApiOf } from "./connection.js";
 import { isAccessProblem } from "./failures.js";
 import { recipientOf, unforeseenKey } from "./identity.js";
@@ -13,7 +14,7 @@ export const prepare = (tx, chat, content) => {
 };
 
 const upload = async (app, api, file) => {
-  const source = await app.files.read(file.id);
+  const source = await openAttachment(app, file);
   try {
     return await api.uploadMedia({ ...file, source });
   } finally {

@@ -13,5 +13,6 @@ export const EVENT_WORDS = {
   assigneeAway: () => "Unassigned because its owner is away",
   ticketOpened: ({ actor, subject }) => `${actor} opened a ticket: ${subject}`,
   addressLeft: ({ email }) => `The visitor left the address ${email}, which is not verified`,
+  contactMerged: ({ name }) => `Joined with the contact ${name}, who is the same person`,
   memberLeft: ({ target }) => `Unassigned because ${target} left the team`,
 };

@@ -1,7 +1,5 @@
 import { shorten } from "#core/text";
 import { findMessagesByIds } from "../../repositories/messages.js";
-import { storeArrivals } from "./ingest.js";
-import { sharingCommits } from "./sharingCommits.js";
 
 const LONGEST_QUOTE = 200;
 
@@ -13,9 +11,8 @@ const quoteOf = (quoted) => ({
   ),
 });
 
-/** `ingest` for arrivals that may name, in `delivery.quotedId`, the message that they answer. */
-export const ingestWithQuotes = sharingCommits(async (work, businessId, arrivals) => {
-  const stored = await storeArrivals(work, businessId, arrivals);
+/** Of what `storeArrivals` stored, each that has a `delivery.quotedId` shows what it answers. */
+export const addQuotes = async (work, businessId, stored) => {
   const answers = stored.filter(({ message }) => message.delivery.quotedId);
   if (answers.length === 0) return;
   const externalIds = answers.map(({ message }) => message.delivery.quotedId);
@@ -28,4 +25,4 @@ export const ingestWithQuotes = sharingCommits(async (work, businessId, arrivals
     );
     chat.amend(message, { details: { ...message.details, quote: quoteOf(quoted) } });
   }
-});
+};
