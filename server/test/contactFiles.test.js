@@ -74,10 +74,9 @@ describe("contact files", () => {
         "Vorname,Name,Home Phone,Mobile Phone,E-mail Address,Categories\nZoë,Smith,020 7946 0000,7400123456.0,zoe@example.com,vip;trade",
       ],
       [Buffer.from(plain, "latin1"), { encoding: "windows-1252" }],
-      [
-        Buffer.from(`\uFEFF${plain.replaceAll(",", "\t").replace("vip\t", "vip,")}`, "utf16le"),
-        { encoding: "utf-16le" },
-      ],
+      [Buffer.from(`\uFEFF${plain.replaceAll(",", "\t").replace("vip\t", "vip,")}`, "utf16le")],
+      [Buffer.from(`\uFEFF${plain}`, "utf16le").swap16()],
+      [`\uFEFF${plain}`, { encoding: "windows-1252" }],
     ];
     for (const file of files) {
       const { load, contacts } = await newTeam();
@@ -85,6 +84,15 @@ describe("contact files", () => {
       const zoe = ["Zoë Smith", "+447400123456", "zoe@example.com", ["vip", "trade"], "", false];
       assert.deepEqual(await contacts(), [zoe], String(file[0]));
     }
+  });
+
+  it("reads the letters that Windows-1252 adds to Latin-1, and a note that starts with a quote", async () => {
+    const { load, contacts } = await newTeam();
+    const file = 'Name,Phone,Notes\n\x8Aara O\x92Brien,07400 123451,"""Owes""\n\x805"';
+    await load(Buffer.from(file, "latin1"), { encoding: "windows-1252" });
+    assert.deepEqual(await contacts(), [
+      ["Šara O’Brien", "+447400123451", null, [], '"Owes"\n€5', false],
+    ]);
   });
 
   it("reports each skipped row as a spreadsheet numbers it, and adds nothing twice", async () => {
@@ -135,6 +143,9 @@ describe("contact files", () => {
   it("refuses a file that it cannot read whole, and stores none of it", async () => {
     const { load, contacts } = await newTeam();
     await assert.rejects(load('Name,Phone\nAnn,07400 123451\n"Bob,07400 123452'), /Row 3: a quote/);
+    const runaway =
+      'Name,Phone,Notes\nAnn,07400 123451,"big\nBob,07400 123452\nCy,07400 123453,"a"';
+    await assert.rejects(load(runaway), /Row 2: a quote/);
     await assert.rejects(load("Ann,07400 123451"), /No header row/);
     await assert.rejects(load(""), /No header row/);
     await assert.rejects(load(Buffer.from("Name,Phone\nZoë,07400 123451", "latin1")), /--encoding/);

@@ -1,5 +1,6 @@
 import { createReadStream } from "node:fs";
 import fs from "node:fs/promises";
+import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { CsvError, parse } from "csv-parse";
 import { parse as parseNow } from "csv-parse/sync";
@@ -10,6 +11,13 @@ const MOST_MEGABYTES = 100;
 const DELIMITERS = [",", ";", "\t", "|"];
 const ROWS_ABOVE_HEADER = 20;
 
+// The parser gives a cell its opening quote back if it finds no proper closing one.
+const RUNS_ON = /^".*[\r\n]/;
+const NEVER_CLOSED = "a quote is never closed";
+const BYTE_ORDER_MARKS = { efbbbf: "utf-8", fffe: "utf-16le", feff: "utf-16be" };
+
+const unreadableRow = (row, problem) => badInput(`Row ${row}: ${problem}. Nothing was imported.`);
+
 const dialect = (delimiter) => ({
   delimiter,
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -17,6 +25,12 @@ const dialect = (delimiter) => ({
   relax_quotes: true,
   ltrim: true,
 });
+
+/** The encoding that the file itself states, if it does. Nothing is guessed from its text. */
+const statedEncoding = async (path) => {
+  const opening = (await buffer(createReadStream(path, { end: 2 }))).toString("hex");
+  return Object.entries(BYTE_ORDER_MARKS).find(([mark]) => opening.startsWith(mark))?.[1];
+};
 
 const textOf = (path, encoding) =>
   ReadableStream.from(createReadStream(path)).pipeThrough(
@@ -39,15 +53,28 @@ const findHeader = (opening) => {
   );
 };
 
+/** Stray quotes are let through, but one that opens a cell would take the next rows into it. */
+const refuseRunawayQuote = (raw, row, delimiter) => {
+  try {
+    parseNow(raw, { ...dialect(delimiter), relax_quotes: false });
+  } catch {
+    throw unreadableRow(row, NEVER_CLOSED);
+  }
+};
+
 const readRows = async (path, encoding) => {
   let opening = "";
   for await (opening of textOf(path, encoding)) break;
   const header = findHeader(opening);
   const rows = [];
-  await pipeline(textOf(path, encoding), parse(dialect(header.delimiter)), async (records) => {
+  const parser = parse({ ...dialect(header.delimiter), raw: true });
+  await pipeline(textOf(path, encoding), parser, async (records) => {
     let row = 0;
-    for await (const cells of records)
-      if (++row > header.row && cells.some((cell) => cell.trim())) rows.push({ row, cells });
+    for await (const { record: cells, raw } of records) {
+      row++;
+      if (cells.some((cell) => RUNS_ON.test(cell))) refuseRunawayQuote(raw, row, header.delimiter);
+      if (row > header.row && cells.some((cell) => cell.trim())) rows.push({ row, cells });
+    }
   });
   return { header, rows };
 };
@@ -55,24 +82,25 @@ const readRows = async (path, encoding) => {
 const explain = (error, encoding) => {
   if (error.code === "ERR_ENCODING_INVALID_ENCODED_DATA") {
     return badInput(
-      `The file is not ${encoding} text. Save it as "CSV UTF-8", or name its encoding, ` +
-        "such as --encoding windows-1252 or --encoding utf-16le.",
+      `The file is not ${encoding} text. Save it as "CSV UTF-8", or name its encoding: ` +
+        "Excel's plain CSV in Western Europe and the Americas needs --encoding windows-1252.",
     );
   }
   if (!(error instanceof CsvError)) return error;
-  const problem = error.code === "CSV_QUOTE_NOT_CLOSED" ? "a quote is never closed" : error.message;
-  return badInput(`Row ${error.records + 1}: ${problem}. Nothing was imported.`);
+  const problem = error.code === "CSV_QUOTE_NOT_CLOSED" ? NEVER_CLOSED : error.message;
+  return unreadableRow(error.records + 1, problem);
 };
 
 /**
  * A CSV file's `header` and its `rows` below that, numbered as a spreadsheet shows them. It is
  * read to its end first, so that a broken file changes nothing.
  */
-export const readTable = async (path, encoding) => {
+export const readTable = async (path, givenEncoding) => {
   const file = await fs.stat(path).catch(() => null);
   if (!file?.isFile()) throw badInput(`There is no file at ${path}.`);
   if (file.size > MOST_MEGABYTES * 2 ** 20)
     throw tooLarge(`The file is over ${MOST_MEGABYTES} MB. Split it, and import each part.`);
+  const encoding = (await statedEncoding(path)) ?? givenEncoding;
   return readRows(path, encoding).catch((error) => {
     throw explain(error, encoding);
   });
