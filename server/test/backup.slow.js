@@ -95,6 +95,15 @@ it("overwrites data only when asked, and never with a damaged or newer backup", 
   assert.deepEqual(await businessIds(), [admin.businessId]);
 });
 
+it("keeps an earlier backup when run on an empty installation, and names a bad place", async (t) => {
+  const empty = await emptyInstallation(t, process.env.TEST_DATABASE_URL);
+  const whole = fs.readFileSync(backupFile);
+  await assert.rejects(empty.run(`backup ${backupFile}`), /is empty/);
+  assert.ok(fs.readFileSync(backupFile).equals(whole));
+  await assert.rejects(empty.run(`backup ${inSource("no/backup.tgz")}`), /does not exist/);
+  await assert.rejects(empty.run(`backup ${inSource("files")}`), /not a file/);
+});
+
 it("brings a backup from an older schema up to date", async (t) => {
   const business = { id: admin.businessId, name: "Old", timezone: "UTC", currency: "EUR" };
   const more = { price_per_template_msg: 5, wait_target_minutes: 10, created_at: "2027-01-01" };
