@@ -75,6 +75,43 @@ it("shows a sender's HTML as its text", async () => {
   assert.equal((await onlyMessage(team)).message.body, "Hi\n\n1 < 2");
 });
 
+it("keeps a table's cells apart", async () => {
+  const team = await newTeam();
+  await team.mail({ from, html: "<table><tr><th>Bell</th><td>2</td><td>15</td></tr></table>" });
+  assert.equal((await onlyMessage(team)).message.body, "Bell 2 15");
+});
+
+it("attaches a text that is too long to hold, whole", async () => {
+  const team = await newTeam();
+  const text = "a line of a log\n".repeat(20_000).trim();
+  await team.mail({ from, text });
+  const { message, fullText } = await onlyMessage(team);
+  const [{ id, name }] = message.attachments;
+  assert.deepEqual([name, String(await team.ana.api.get(`/files/${id}`))], ["email.txt", text]);
+  assert.match(fullText, /attached as email.txt/);
+});
+
+it("attaches HTML that is too complex to show, and keeps its sender", async () => {
+  const team = await newTeam();
+  await team.mail({ from, html: "<div>".repeat(20_000) });
+  const { chat, message } = await onlyMessage(team);
+  assert.deepEqual(
+    [chat.contact.email, message.attachments[0].name],
+    ["zoe@example.com", "email.html"],
+  );
+});
+
+it("imports a file that an editor or a mail program has put something in front of", async () => {
+  for (const leadIn of ["\uFEFF", "\r\n", "From - Mon Jan 04 10:00:00 2027\n"]) {
+    const team = await world.addTeam();
+    const file = path.join(world.app.config.dataDir, "saved.eml");
+    fs.writeFileSync(file, `${leadIn}From: ${from}\nSubject: Bike\n\nHello`);
+    await importEmails(world.app, { businessId: team.business.id, files: [file] });
+    const { chat, message } = await onlyMessage(team);
+    assert.deepEqual([chat.contact.email, message.body], ["zoe@example.com", "Hello"]);
+  }
+});
+
 it("hides a password link that was sent to the shared mailbox", async () => {
   const team = await newTeam();
   const link = await createPasswordLink(world.app, team.ana.userId);

@@ -120,10 +120,14 @@ it("retries a passing refusal, gives up on a final one, and never repeats an uns
   assert.deepEqual(texts, ["One", "Three", "Four"]);
 });
 
-it("marks the channel when the password is refused", async (t) => {
+it("marks the channel when the password is refused, until a reply goes out", async (t) => {
   const team = await askedTeam();
   smtp.password = "changed";
   t.after(() => (smtp.password = MAIL_PASSWORD));
   assert.match((await team.reply(team.chat, "Ready.")).error, /refused the mailbox's password/);
-  await until(async () => (await findConnection(world.app, team.business.id, "email")).problem);
+  const problem = async () => (await findConnection(world.app, team.business.id, "email")).problem;
+  await until(problem);
+  smtp.password = MAIL_PASSWORD;
+  await team.reply(team.chat, "Again.");
+  assert.equal(await problem(), null);
 });

@@ -1,22 +1,17 @@
-import { createHash } from "node:crypto";
-import { pipeline } from "node:stream/promises";
-import { MailParser } from "mailparser";
-import { extension } from "mime-types";
+import { LIMITS } from "#core/limits";
 import { shorten, storable } from "#core/text";
 import { automaticKind, readBounce } from "./automatic.js";
+import { readParts, UnreadableEmail } from "./parts.js";
 import { foldedText, textOfHtml } from "./text.js";
 
 const LONGEST_SUBJECT = 500;
 const LONGEST_ADDRESS = 254;
 const MOST_PARENTS = 50;
-const REPORT_TYPE = /^(message\/|text\/rfc822-headers)/;
-const REPORT_BYTES = 256 * 1024;
+const TOO_COMPLEX = "This email is too complex to show. It is attached as email.html.";
+const TOO_LONG = "The whole text is attached as email.txt.";
 const MAIL_ID = /<[^\s<>]{1,500}>/g;
 // Whoever signs in with the shared mailbox's address must not have their reset link shown to all.
 const PASSWORD_TOKEN = /(\/set-password\?token=)[\w-]+/g;
-
-/** An email that no retry will make readable. */
-export class UnreadableEmail extends Error {}
 
 const firstAddress = (header) => {
   const [entry] = [header ?? []].flat().flatMap(({ value }) => value);
@@ -27,68 +22,19 @@ const firstAddress = (header) => {
 
 const mailIdsIn = (header) => [header].flat().join(" ").match(MAIL_ID) ?? [];
 
-/** Streams the parts, so that an attachment never sits whole in memory. */
-const readParts = async (source, keepAttachment) => {
-  const parser = new MailParser({ keepDeliveryStatus: true, skipTextToHtml: true });
-  const hash = createHash("sha256");
-  const read = { attachments: [], report: "" };
-  let outsideError;
-  const outside = (error) => {
-    throw (outsideError = error);
-  };
+const cleaned = (text) =>
+  storable(text).replaceAll("\r\n", "\n").replace(PASSWORD_TOKEN, "$1…").trim();
 
-  const hashed = async function* () {
-    try {
-      for await (const chunk of source) {
-        hash.update(chunk);
-        yield chunk;
-      }
-    } catch (error) {
-      outside(error);
-    }
-  };
-
-  const bytesOf = async function* ({ content, contentType }) {
-    for await (const chunk of content.iterator({ destroyOnReturn: false })) {
-      if (REPORT_TYPE.test(contentType) && read.report.length < REPORT_BYTES) read.report += chunk;
-      yield chunk;
-    }
-    read.report += "\n";
-  };
-
-  const takeAttachment = async (part) => {
-    const mime = part.contentType;
-    const name = part.filename || `attachment.${extension(mime) || "bin"}`;
-    // The parser never ends a part whose email broke off.
-    const breakOff = () => part.content.destroy();
-    parser.once("close", breakOff);
-    read.attachments.push(await keepAttachment({ source: bytesOf(part), name, mime }));
-    parser.off("close", breakOff);
-    part.content.resume();
-    part.release();
-  };
-
-  await pipeline(hashed, parser, async (parts) => {
-    for await (const part of parts) {
-      if (part.type === "text") Object.assign(read, { text: part.text, html: part.html });
-      else await takeAttachment(part).catch((error) => parser.destroyed || outside(error));
-    }
-  }).catch((cause) => {
-    throw outsideError ?? new UnreadableEmail("its structure is broken", { cause });
-  });
-  return { ...read, headers: parser.headers, digest: hash.digest("hex") };
-};
-
-const fullTextOf = ({ headers, text, html }) => {
-  const onlyHtml = html && (!text?.trim() || headers.get("content-type")?.value === "text/html");
-  try {
-    return storable(onlyHtml ? textOfHtml(html) : (text ?? ""))
-      .replaceAll("\r\n", "\n")
-      .replace(PASSWORD_TOKEN, "$1…")
-      .trim();
-  } catch (cause) {
-    throw new UnreadableEmail("its HTML is too complex", { cause });
-  }
+/** The email's text. What a message cannot show or hold goes to `keepAsFile(name, mime, content)`. */
+const fullTextOf = async ({ headers, written }, keepAsFile) => {
+  const { text = "", html, textConversionError } = written;
+  const plain = headers.get("content-type")?.value === "text/html" ? "" : text;
+  const fromHtml = html && (!plain.trim() || textConversionError) ? textOfHtml(html) : "";
+  if (fromHtml === null) await keepAsFile("email.html", "text/html", cleaned(html));
+  const fullText = cleaned(`${plain}\n\n${fromHtml ?? TOO_COMPLEX}`);
+  if (fullText.length <= LIMITS.emailText) return fullText;
+  await keepAsFile("email.txt", "text/plain", fullText);
+  return `${shorten(fullText, LIMITS.emailText)}\n\n${TOO_LONG}`;
 };
 
 /**
@@ -106,7 +52,9 @@ export const readEmail = async (source, keepAttachment) => {
       .trim(),
     LONGEST_SUBJECT,
   );
-  const fullText = fullTextOf(parts);
+  const fullText = await fullTextOf(parts, async (name, mime, content) =>
+    attachments.push(await keepAttachment({ source: [Buffer.from(content)], name, mime })),
+  );
   const automatic = automaticKind(headers, from.address ?? from.name?.toLowerCase());
   return {
     mailId: mailIdsIn(headers.get("message-id"))[0],

@@ -3,15 +3,16 @@ import { conflict } from "#core/refusal";
 import { shorten } from "#core/text";
 import * as connections from "../../repositories/connections.js";
 import { listThreadEmails } from "../../repositories/mailboxes.js";
-import { findConnection } from "../../services/connections.js";
+import { findConnection, markChannel } from "../../services/connections.js";
 import { requireBusiness } from "../../services/team.js";
 import { DeliveryError } from "../DeliveryError.js";
 import { openAttachment } from "../openAttachment.js";
 import { externalIdOf, ownMailId } from "./ids.js";
-import { isPasswordRefusal, PASSWORD_REFUSED, smtpTransport } from "./servers.js";
+import { isPasswordRefusal, smtpTransport } from "./servers.js";
 
 const MOST_REFERENCES = 20;
 const NO_MAILBOX = "This business has no mailbox connected.";
+const SENDING_REFUSED = "The outgoing mail server refused the mailbox's password.";
 
 const addressOf = ({ details, contact }) => details.replyAddress ?? contact.email;
 
@@ -38,7 +39,7 @@ const textOf = ({ body, buttons }) =>
 
 const failureOf = (error, handedOver) => {
   if (isPasswordRefusal(error)) {
-    return new DeliveryError(PASSWORD_REFUSED, { code: "auth_refused", brokenChannel: "email" });
+    return new DeliveryError(SENDING_REFUSED, { code: "auth_refused", brokenChannel: "email" });
   }
   if (error.responseCode) {
     return new DeliveryError(`The mail server refused this: ${shorten(error.response, 200)}`, {
@@ -92,6 +93,12 @@ export const send = async (app, { message, conversation }) => {
   } catch (error) {
     for (const { content } of attachments) content.destroy();
     throw error instanceof DeliveryError ? error : failureOf(error, handedOver);
+  }
+  if (connection.problem === SENDING_REFUSED) {
+    // The email has gone out, so a failure here must not be taken for its failure.
+    await markChannel(app, message.businessId, "email", null).catch((err) =>
+      app.log.warn({ err }, "marking a mailbox failed"),
+    );
   }
   return { externalId: externalIdOf(messageId) };
 };

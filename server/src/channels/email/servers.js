@@ -47,8 +47,6 @@ export const smtpTransport = ({ settings, secrets }) => {
   });
 };
 
-export const PASSWORD_REFUSED = "The mail server refused the mailbox's password.";
-
 export const isPasswordRefusal = (error) =>
   (error.authenticationFailed && error.serverResponseCode !== "UNAVAILABLE") ||
   (error.code === "EAUTH" && !(error.responseCode < 500));

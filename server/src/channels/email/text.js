@@ -12,16 +12,32 @@ const FORWARD = /^(fwd?|wg|tr|rv|enc):/i;
 const asWritten = { uppercase: false };
 const convertHtml = compile({
   wordwrap: false,
-  limits: { maxDepth: 200 },
+  // By default it cuts long HTML short.
+  limits: { maxInputLength: Infinity },
+  formatters: {
+    // Otherwise the cells "2" and "15" would read "215".
+    cell: (element, walk, builder) => {
+      walk(element.children, builder);
+      builder.addInline(" ");
+    },
+  },
   selectors: [
     { selector: "img", format: "skip" },
     { selector: "a", options: { hideLinkHrefIfSameAsText: true, linkBrackets: ["<", ">"] } },
     { selector: "tr", format: "block" },
+    ...["td", "th"].map((selector) => ({ selector, format: "cell" })),
     ...["h1", "h2", "h3", "h4", "h5", "h6"].map((selector) => ({ selector, options: asWritten })),
   ],
 });
 
-export const textOfHtml = (html) => withinMs(2000, () => convertHtml(html));
+/** Null if it takes too long, or is nested too deeply. */
+export const textOfHtml = (html) => {
+  try {
+    return withinMs(2000, () => convertHtml(html));
+  } catch {
+    return null;
+  }
+};
 
 const withoutQuotes = (text) => {
   try {

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 import { DAY, MINUTE, SECOND, toIso } from "#core/time";
-import { imapClient, isPasswordRefusal, PASSWORD_REFUSED } from "../../channels/email/servers.js";
+import { imapClient, isPasswordRefusal } from "../../channels/email/servers.js";
 import { advanceMailbox, findMailbox } from "../../repositories/mailboxes.js";
 import { markChannel } from "../connections.js";
 import { receiveEmail } from "./receive.js";
@@ -9,6 +9,7 @@ import { receiveEmail } from "./receive.js";
 // A server's word of new mail can get lost.
 const POLL_MS = MINUTE;
 const FAILURES_BEFORE_TELLING = 6;
+const PASSWORD_REFUSED = "The mail server refused the mailbox's password.";
 const UNREADABLE = "The mailbox cannot be read. Mail waits there until it can.";
 const BY_UID = { uid: true };
 

@@ -7,6 +7,8 @@ import { findConnection, saveConnection } from "../connections.js";
 import { requireBusiness } from "../team.js";
 import { receiveEmail } from "./receive.js";
 
+const LEAD_IN = /^(\xEF\xBB\xBF)?[\r\n]*/;
+
 const refusedBy = (server) => (error) => {
   throw badInput(
     isPasswordRefusal(error)
@@ -46,6 +48,15 @@ export const connectMailbox = async (app, { businessId, password, ...settings })
   return { id: businessId, address: settings.address };
 };
 
+/** A text editor may have put a byte-order mark or empty lines before the headers. */
+const savedEmail = async function* (file) {
+  let isFirst = true;
+  for await (const chunk of createReadStream(file)) {
+    yield isFirst ? chunk.subarray(chunk.toString("latin1").match(LEAD_IN)[0].length) : chunk;
+    isFirst = false;
+  }
+};
+
 export const importEmails = async (app, { businessId, files }) => {
   await requireBusiness(app.db, businessId);
   for (const file of files) {
@@ -54,7 +65,7 @@ export const importEmails = async (app, { businessId, files }) => {
   }
   const items = [];
   for (const file of files) {
-    const outcome = await receiveEmail(app, businessId, createReadStream(file), `the file ${file}`);
+    const outcome = await receiveEmail(app, businessId, savedEmail(file), `the file ${file}`);
     items.push({ file, outcome });
   }
   return { items };
