@@ -46,7 +46,7 @@ describe("the list", { skip }, () => {
     await row(phone, "Yuki").getByText("You: On its way.").waitFor();
 
     await swipe(row(phone, "Lena"), -170);
-    await button(phone, "Close").click();
+    await button(phone, "Close").tap();
     await tabs(phone, "2 Mine", "1 Waiting", "1 Closed");
     await Promise.all([
       tabs(tablet, "2 Mine", "1 Waiting", "1 Closed"),
@@ -55,7 +55,7 @@ describe("the list", { skip }, () => {
     await tabs(tablet, "3 Mine", "2 Waiting", "0 Closed");
 
     await swipe(row(phone, "Omar"), -170);
-    await button(phone, "Snooze").click();
+    await button(phone, "Snooze").tap();
     await phone.getByRole("button", { name: /^4 hours/ }).click();
     await phone.getByText(/^Snoozed until/).waitFor();
     await tab(tablet, "1 Snoozed").click();

@@ -1,14 +1,12 @@
-import { memo, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { Pressable } from "react-native";
 import { haptics } from "../../../device/haptics";
+import { keepSwipeFromPage } from "../../../device/swipeTouches";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { t } from "../../../i18n";
 import { actionsFor, swipesFor } from "../rowActions";
 import { RowContent } from "./RowContent";
 import { SwipeableRow } from "./SwipeableRow";
-
-// A browser that takes a swipe for a scroll holds back most of its moves.
-const SCROLLS_ONLY_VERTICALLY = { touchAction: "pan-y" };
 
 const asScreenReaderAction = (name) => ({ name, label: t(`inbox.actions.${name}`) });
 
@@ -19,6 +17,8 @@ export const ConversationRow = memo(function ConversationRow({ aside, current, o
   const selecting = checked !== undefined;
   // A mouse's drag ends in a click, which is no tap.
   const dragged = useRef(false);
+  const front = useRef(null);
+  useEffect(() => keepSwipeFromPage(front.current), []);
 
   const select = () => {
     haptics.tick();
@@ -53,7 +53,7 @@ export const ConversationRow = memo(function ConversationRow({ aside, current, o
         role="button"
         aria-pressed={checked}
         accessibilityState={{ selected: checked }}
-        style={SCROLLS_ONLY_VERTICALLY}
+        ref={front}
         aria-current={current || undefined}
         accessibilityActions={[...actionsFor([conversation], business), "select"].map(
           asScreenReaderAction,

@@ -19,7 +19,7 @@ export const ViewTabs = ({ current, counts, assignee, onChoose }) => (
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View role="tablist" className="grow flex-row gap-1.5 px-4 pb-1">
+      <View role="tablist" className="grow flex-row gap-1 px-4 pb-1">
         {VIEWS.map((view) => {
           const selected = view === current;
           const count = counts ? formatCount(counts[view]) : "–";
@@ -29,7 +29,7 @@ export const ViewTabs = ({ current, counts, assignee, onChoose }) => (
               role="tab"
               aria-selected={selected}
               onPress={() => onChoose(view)}
-              className={`min-h-[48px] min-w-[48px] grow items-center justify-center rounded-field border px-2 py-1 active:opacity-70 ${selected ? "border-accent bg-accent" : "border-border bg-surface"}`}
+              className={`min-h-[48px] min-w-[44px] grow items-center justify-center rounded-field border px-0.5 py-1 active:opacity-70 ${selected ? "border-accent bg-accent" : "border-border bg-surface"}`}
             >
               <Text variant="message" weight="bold" tone={selected ? "onAccent" : "text"}>
                 {count}
