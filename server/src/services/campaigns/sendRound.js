@@ -1,10 +1,10 @@
 import { MINUTE, SECOND, toIso } from "#core/time";
-import { DeliveryError } from "../../channels/DeliveryError.js";
 import { channelNamed } from "../../channels/index.js";
-import { unconfirmed } from "../../channels/whatsapp/failures.js";
+import { outlastOutage } from "../../db/errors.js";
 import { saveRecipients } from "../../repositories/campaignRecipients.js";
 import { lockCampaign, updateCampaign } from "../../repositories/campaigns.js";
 import { lockMessages } from "../chats/lockMessages.js";
+import { asSendFailure } from "../chats/sendFailures.js";
 import { applyReport } from "../chats/statuses.js";
 import { changeChats } from "../chats/work.js";
 import { markChannel } from "../connections.js";
@@ -38,9 +38,7 @@ const attempt = async (app, recipient) => {
       ...(await channelNamed("whatsapp").send(app, { message, conversation })),
     };
   } catch (err) {
-    if (err instanceof DeliveryError) return { ...recipient, failure: err };
-    app.log.error({ err }, "a campaign's send failed unexpectedly");
-    return { ...recipient, failure: unconfirmed() };
+    return { ...recipient, failure: asSendFailure(app, err) };
   }
 };
 
@@ -88,7 +86,7 @@ export const sendRound = async (app, due) => {
   const startedAt = app.clock.now();
   const outcomes = await Promise.all(round.sends.map((recipient) => attempt(app, recipient)));
 
-  const nextAt = await changeChats(app, async (work) => {
+  const endRound = async (work) => {
     const campaign = await lockCampaign(work.tx, due.businessId, due.id);
     await recordOutcomes(work, due, outcomes);
     // Another instance has taken over, and sets the pace.
@@ -98,7 +96,8 @@ export const sendRound = async (app, due) => {
     const at = Math.max(startedAt + ROUND_MS, work.now + pauseMs);
     await updateCampaign(work.tx, due.id, { ...changes, nextRoundAt: toIso(at) });
     return at;
-  });
+  };
+  const nextAt = await outlastOutage(() => changeChats(app, endRound));
 
   const { failure } = outcomes.find((outcome) => outcome.failure?.brokenChannel) ?? {};
   if (failure) await markChannel(app, due.businessId, failure.brokenChannel, failure.message);

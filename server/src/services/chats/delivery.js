@@ -1,12 +1,13 @@
-import { OUTCOME_UNKNOWN } from "#core/messages";
 import { allowsFreeText } from "#core/replyWindow";
 import { MINUTE, SECOND, toIso } from "#core/time";
 import { DeliveryError } from "../../channels/DeliveryError.js";
 import { channelNamed } from "../../channels/index.js";
+import { outlastOutage } from "../../db/errors.js";
 import { findConversation } from "../../repositories/conversations.js";
 import { findMessage } from "../../repositories/messages.js";
 import { extendLease, leaseNextReply } from "../../repositories/sendQueue.js";
 import { markChannel } from "../connections.js";
+import { asSendFailure, unknownOutcome } from "./sendFailures.js";
 import { applyReport } from "./statuses.js";
 import { changeChats } from "./work.js";
 
@@ -15,11 +16,6 @@ const LEASE_MS = 15 * SECOND;
 const MOST_ATTEMPTS = 50;
 const backOffMs = ({ backOffFactor = 2 }, attempts) =>
   Math.min(SECOND * backOffFactor ** (attempts - 1), 2 * MINUTE);
-
-const unknownOutcome = () =>
-  new DeliveryError("We could not confirm that this was sent. Retry only if it has not arrived.", {
-    code: OUTCOME_UNKNOWN,
-  });
 
 const handToChannel = async (app, message) => {
   const conversation = await findConversation(app.db, message.businessId, message.conversationId);
@@ -41,21 +37,22 @@ const attempt = async (app, message) => {
   try {
     return await handToChannel(app, message);
   } catch (err) {
-    if (err instanceof DeliveryError) return { failure: err };
-    app.log.error({ err }, "a channel failed unexpectedly");
-    return { failure: unknownOutcome() };
+    return { failure: asSendFailure(app, err) };
   } finally {
     clearInterval(heartbeat);
   }
 };
 
-const recordOutcome = (app, { id, businessId, conversationId }, { externalId, failure }) =>
+const recordOutcome = (app, leased, { externalId, failure }) =>
   changeChats(app, async (work) => {
+    const { id, businessId, conversationId } = leased;
     const chat = await work.lock(businessId, conversationId);
     const message = await findMessage(work.tx, conversationId, id);
     if (!failure) return applyReport(work.tx, chat, message, { status: "sent", externalId });
     // A status that arrived in the meantime knows better.
     if (message.status !== "queued") return;
+    // Recorded already, by a commit whose answer an outage swallowed.
+    if (message.delivery.attempts !== leased.delivery.attempts) return;
     const { inFlight: _, attempts: earlier = 0, ...delivery } = message.delivery;
     const attempts = earlier + 1;
     if (failure.retryable && attempts < MOST_ATTEMPTS) {
@@ -73,7 +70,7 @@ export const deliverNextReply = async (app, conversationId) => {
   const message = await leaseNextReply(app.db, conversationId, lease);
   if (!message) return false;
   const outcome = await attempt(app, message);
-  await recordOutcome(app, message, outcome);
+  await outlastOutage(() => recordOutcome(app, message, outcome));
   const { brokenChannel, message: problem } = outcome.failure ?? {};
   if (brokenChannel) await markChannel(app, message.businessId, brokenChannel, problem);
   return true;
