@@ -26,5 +26,7 @@ export const inBucket = (config) => {
       }).done(),
     read: async (id) => (await client.send(new GetObjectCommand(object(id)))).Body,
     remove: (id) => client.send(new DeleteObjectCommand(object(id))),
+    // Unfinished multipart uploads are for the bucket's lifecycle rule to clear.
+    removeDrafts: async () => {},
   };
 };

@@ -11,10 +11,14 @@ const syncFolder = async (folder) => {
 
 /**
  * Writes `source`, any iterable of bytes, for the owner's eyes only. Whatever fails or loses power,
- * the file is whole: as it was, or as written.
+ * the file is whole: as it was, or as written. A crash leaves its draft in `draftFolder`.
  */
-export const writeDurably = async (file, source, { place = fs.rename } = {}) => {
-  const draft = `${file}.${randomUUID()}.part`;
+export const writeDurably = async (
+  file,
+  source,
+  { place = fs.rename, draftFolder = path.dirname(file) } = {},
+) => {
+  const draft = path.join(draftFolder, `${path.basename(file)}.${randomUUID()}.part`);
   try {
     const handle = await fs.open(draft, "wx", 0o600);
     await handle

@@ -2,21 +2,35 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { writeDurably } from "./durableFile.js";
 
+const unlessMissing = (error) => {
+  if (!isMissingFile(error)) throw error;
+};
+
 const onDisk = ({ dataDir }) => {
-  const pathOf = (id) => path.join(dataDir, "files", id.slice(0, 2), id);
+  const folder = path.join(dataDir, "files");
+  const pathOf = (id) => path.join(folder, id.slice(0, 2), id);
   return {
     write: async (id, source) => {
       await fs.mkdir(path.dirname(pathOf(id)), { recursive: true });
-      await writeDurably(pathOf(id), source);
+      await writeDurably(pathOf(id), source, { draftFolder: folder });
     },
     read: async (id) => (await fs.open(pathOf(id))).createReadStream(),
     remove: (id) => fs.rm(pathOf(id), { force: true }),
+    removeDrafts: async (olderThan) => {
+      const names = (await fs.readdir(folder).catch(unlessMissing)) ?? [];
+      for (const name of names.filter((entry) => entry.endsWith(".part"))) {
+        const draft = path.join(folder, name);
+        const found = await fs.stat(draft).catch(unlessMissing);
+        if (found?.mtimeMs < olderThan) await fs.rm(draft, { force: true });
+      }
+    },
   };
 };
 
 /**
  * File contents by id. `write(id, source)` takes any async iterable of bytes, and leaves nothing
- * behind if it throws. `read(id)` gives a stream.
+ * behind if it throws. `read(id)` gives a stream. `removeDrafts(olderThan)` clears the writes
+ * that a crash cut off.
  */
 export const openFileStore = async (config) =>
   // Its library takes tens of megabytes, which other installations need not spend.

@@ -31,8 +31,6 @@ export const storeFile = async (
       if (size > maxBytes) throw tooLarge(FILE_TOO_LARGE);
       yield chunk;
     }
-    // The multipart parser cuts a file at its limit, and only says so afterwards.
-    if (source.truncated) throw tooLarge(FILE_TOO_LARGE);
   };
   await app.files.write(id, counted());
   const file = {
@@ -44,7 +42,11 @@ export const storeFile = async (
     mime: mime?.toLowerCase().match(MIME_TYPE)?.[0] ?? "application/octet-stream",
     createdAt: toIso(app.clock.now()),
   };
-  await stored.insertFile(app.db, file);
+  await stored.insertFile(app.db, file).catch(async (error) => {
+    // Without its row, nothing would ever find it again.
+    await app.files.remove(id);
+    throw error;
+  });
   return toAttachment(file);
 };
 

@@ -14,6 +14,7 @@ const removeExpired = async (app) => {
   await deleteExpiredPasswordLinks(app.db, now);
   app.bus.publish(TOPICS.sessionsEnded, await deleteExpiredSessions(app.db, now));
   await removeUnclaimedFiles(app);
+  await app.files.removeDrafts(Date.now() - HOUR);
 };
 
 export const start = (app) => {
