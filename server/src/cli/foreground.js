@@ -1,6 +1,10 @@
+import { SECOND } from "#core/time";
 import { startServer } from "../server.js";
 import { serveOperations } from "./control.js";
 import { loadCommands } from "./program.js";
+
+// Time for the requests and then the sends in hand, and less than systemd waits before it kills.
+const LONGEST_STOP_MS = 60 * SECOND;
 
 /** Serves until SIGINT or SIGTERM, then drains. `onStop` closes whatever else the caller runs. */
 export const serveInForeground = async (app, { onStop } = {}) => {
@@ -13,6 +17,10 @@ export const serveInForeground = async (app, { onStop } = {}) => {
   const stopOperations = app.embedded ? await serveOperations(app, operations) : null;
 
   const stop = async () => {
+    setTimeout(() => {
+      app.log.error("stopping with work unfinished; the next start takes it up");
+      process.exit(1);
+    }, LONGEST_STOP_MS);
     await stopOperations?.();
     await server.stop();
     await onStop?.();
