@@ -11,7 +11,7 @@ const retried = (retryLimit) => ({
 
 export const queues = {
   // About a day of tries. The heartbeat frees a download that a crash cut off.
-  [COPY_MEDIA]: { ...retried(36), heartbeatSeconds: 60 },
+  [COPY_MEDIA]: { ...retried(36), heartbeatSeconds: 20 },
   [REMOVE_MEDIA]: retried(36),
   [SEND_READ_RECEIPT]: retried(5),
   // Under the "short" policy, a burst of webhooks leaves one waiting job for each business.
