@@ -26,14 +26,32 @@ const openPool = (databaseUrl, name, onError) => {
     query_timeout: 10 * SECOND,
   });
   pool.on("error", onError);
-  pool.on("connect", (client) => {
-    client.on("error", onError);
-    // The adapter never gives back a listener that has died, which would use up the pool.
-    client.on("end", () => {
-      if (client.listenerCount("notification") > 0 && !pool.ending) client.release(true);
-    });
-  });
+  pool.on("connect", (client) => client.on("error", onError));
   return pool;
+};
+
+/**
+ * The pool as the adapter sees it. The adapter never gives back a listener that has died, and takes
+ * two if one dies while it subscribes. Either would leave no connection to publish on.
+ */
+const withOneListener = (pool, onError) => {
+  let listener;
+  const drop = () => {
+    listener.removeAllListeners("end").release(true);
+    listener = null;
+  };
+  return {
+    query: (text, values) => pool.query(text, values),
+    connect: async () => {
+      const client = await pool.connect();
+      if (listener) {
+        onError(new Error("The listening connection was replaced."));
+        drop();
+      }
+      listener = client.on("end", drop);
+      return listener;
+    },
+  };
 };
 
 /** Calls `onLost` when a peer falls silent without a goodbye: it may have died in mid-sentence. */
@@ -60,7 +78,9 @@ export const joinCluster = async (config, bus, log) => {
     interrupted = true;
   };
   const pool = openPool(config.databaseUrl, name, errorHandler);
-  const peers = new Server({ adapter: createAdapter(pool, { errorHandler }) });
+  const peers = new Server({
+    adapter: createAdapter(withOneListener(pool, errorHandler), { errorHandler }),
+  });
   const { adapter } = peers.of("/");
   await adapter.init();
 
@@ -96,14 +116,17 @@ export const joinCluster = async (config, bus, log) => {
     bus.publish(TOPICS.gap);
   });
 
+  const awaitTurn = () => pool.query("select 1").catch(errorHandler);
   return async () => {
     await stopBeating();
     bus.forwardTo(() => {});
     clearTimeout(gathering);
     flush(true);
     // Twice, as a large batch takes two queries, and these queue behind them.
-    for (const _ of [1, 2]) await pool.query("select 1").catch(errorHandler);
+    for (const _ of [1, 2]) await awaitTurn();
     await adapter.close();
+    // Its goodbye too: an ending pool strands whoever is still waiting for a connection.
+    await awaitTurn();
     await pool.end();
   };
 };
