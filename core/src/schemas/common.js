@@ -4,9 +4,12 @@ import { toIso } from "../time.js";
 
 export const id = z.guid("Not a valid id.").toLowerCase();
 
+// PostgreSQL has no year 0, and an ISO string changes its form after the year 9999.
+const isInOurEra = (year) => year >= 1000 && year < 3000;
+
 export const instant = z.iso
   .datetime({ offset: true, error: "Not an ISO date and time." })
-  .refine((text) => new Date(text).getUTCFullYear() < 3000, "That date is too far away.")
+  .refine((text) => isInOurEra(new Date(text).getUTCFullYear()), "That date is too far away.")
   .transform(toIso);
 
 // Any script, but none of the marks with which a mail header would read it as another address.

@@ -66,6 +66,11 @@ const written = z
 
 const EXPIRY_PROBLEM = `Give a whole number from 1 to ${MOST.expiryMinutes}.`;
 
+const typedNumber = (given) => {
+  if (given === "" || given === undefined) return null;
+  return typeof given === "string" ? Number(given) : given;
+};
+
 const authentication = z
   .object({
     ...identity,
@@ -74,7 +79,7 @@ const authentication = z
       .object({
         securityAdvice: z.boolean().default(true),
         expiryMinutes: z.preprocess(
-          (given) => (given === "" || given == null ? null : Number(given)),
+          typedNumber,
           z
             .int(EXPIRY_PROBLEM)
             .min(1, EXPIRY_PROBLEM)
