@@ -40,6 +40,7 @@ const Lines = ({ items, width }) => {
       maxValue={step * SECTIONS}
       noOfSections={SECTIONS}
       formatYLabel={axisLabel}
+      showFractionalValues={false}
       yAxisLabelWidth={AXIS_WIDTH}
       yAxisThickness={0}
       yAxisTextStyle={{ color: colors.muted, fontSize: 12 }}
