@@ -3,10 +3,10 @@ import X from "lucide-react-native/icons/x";
 import { CAMPAIGN_LIMITS } from "#core/campaigns";
 import { readablePhone } from "#core/phones";
 import { Avatar } from "../../../components/Avatar";
-import { Button } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
 import { Chip, ChipRow } from "../../../components/Chip";
 import { Icon } from "../../../components/Icon";
+import { MoreButton } from "../../../components/MoreButton";
 import { QueryState } from "../../../components/QueryState";
 import { SearchField } from "../../../components/SearchField";
 import { ListSkeleton } from "../../../components/Skeleton";
@@ -51,14 +51,7 @@ export const ContactPicker = ({ picked, onChange }) => {
           </Card>
         )}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          kind="link"
-          label={t("campaigns.audience.more")}
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <MoreButton query={query} label={t("campaigns.audience.more")} />
       <ChipRow>
         {picked.map(({ id, name }) => (
           <Chip

@@ -1,8 +1,8 @@
 import { shorten } from "#core/text";
 import { CHANNEL_ICONS } from "../../../components/Avatar";
-import { Button } from "../../../components/Button";
 import { Card, Row, Section } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
+import { MoreButton } from "../../../components/MoreButton";
 import { QueryState } from "../../../components/QueryState";
 import { ListSkeleton } from "../../../components/Skeleton";
 import { useClock } from "../../../hooks/useClock";
@@ -46,13 +46,6 @@ export const PastChats = ({ query }) => (
         </Card>
       )}
     </QueryState>
-    {query.hasNextPage && (
-      <Button
-        kind="link"
-        label={say("more")}
-        busy={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
-      />
-    )}
+    <MoreButton query={query} label={say("more")} />
   </Section>
 );

@@ -4,9 +4,7 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { IconButton } from "../../../components/Button";
-import { Card, Row } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { Sheet } from "../../../components/Sheet";
+import { MenuSheet } from "../../../components/MenuSheet";
 import { t } from "../../../i18n";
 import { SOURCES } from "./useAttachments";
 
@@ -31,22 +29,12 @@ export const AttachButton = ({ files, disabled, more = [], className = "" }) => 
         disabled={disabled}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={t("files.addToMessage")} onClose={() => setOpen(false)}>
-        <Card>
-          {[...choices, ...more].map(({ icon, onPress, ...row }) => (
-            <Row
-              key={row.title}
-              {...row}
-              start={<Icon as={icon} tone="accentText" />}
-              end={null}
-              onPress={() => {
-                setOpen(false);
-                onPress();
-              }}
-            />
-          ))}
-        </Card>
-      </Sheet>
+      <MenuSheet
+        open={open}
+        title={t("files.addToMessage")}
+        choices={[...choices, ...more]}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 };

@@ -7,10 +7,8 @@ import User from "lucide-react-native/icons/user";
 import { useState } from "react";
 import { putConversation } from "../../../api/inbox/cache";
 import { IconButton } from "../../../components/Button";
-import { Card, Row } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
+import { MenuSheet } from "../../../components/MenuSheet";
 import { OpenTicketSheet } from "../../../components/OpenTicketSheet";
-import { Sheet } from "../../../components/Sheet";
 import { showError } from "../../../components/toast";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
@@ -29,15 +27,21 @@ export const ChatMenu = ({ conversation, back, onContact }) => {
     },
     onError: (error) => showError(error),
   });
-  const choice = (title, icon, task) => ({
-    title,
-    start: <Icon as={icon} tone="accentText" />,
-    end: null,
-    onPress: () => {
-      closeSheet();
-      task();
+  const choices = [
+    { title: t("conversation.menu.contact"), icon: User, onPress: onContact },
+    {
+      title: t("conversation.menu.markUnread"),
+      icon: MessageSquareDot,
+      disabled: !online,
+      onPress: markUnread,
     },
-  });
+    {
+      title: t("tickets.openTicket"),
+      icon: Ticket,
+      disabled: !online,
+      onPress: () => setSheet("ticket"),
+    },
+  ];
 
   return (
     <>
@@ -46,19 +50,12 @@ export const ChatMenu = ({ conversation, back, onContact }) => {
         icon={EllipsisVertical}
         onPress={() => setSheet("menu")}
       />
-      <Sheet open={sheet === "menu"} title={conversation.contact.name} onClose={closeSheet}>
-        <Card>
-          <Row {...choice(t("conversation.menu.contact"), User, onContact)} />
-          <Row
-            {...choice(t("conversation.menu.markUnread"), MessageSquareDot, markUnread)}
-            disabled={!online}
-          />
-          <Row
-            {...choice(t("tickets.openTicket"), Ticket, () => setSheet("ticket"))}
-            disabled={!online}
-          />
-        </Card>
-      </Sheet>
+      <MenuSheet
+        open={sheet === "menu"}
+        title={conversation.contact.name}
+        choices={choices}
+        onClose={closeSheet}
+      />
       <OpenTicketSheet open={sheet === "ticket"} conversation={conversation} onClose={closeSheet} />
     </>
   );

@@ -5,9 +5,8 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
-import { Card, Row } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { Sheet } from "../../../components/Sheet";
+import { MenuSheet } from "../../../components/MenuSheet";
 import { Text } from "../../../components/Text";
 import { ToggleRow } from "../../../components/Toggle";
 import { t } from "../../../i18n";
@@ -17,15 +16,10 @@ import { useAway } from "../hooks/useAway";
 export const InboxMenu = ({ onSelect, onRefresh }) => {
   const [open, setOpen] = useState(false);
   const { away, setAway, disabled } = useAway();
-  const item = (title, icon, action) => ({
-    title,
-    start: <Icon as={icon} tone="muted" />,
-    end: null,
-    onPress: () => {
-      setOpen(false);
-      action();
-    },
-  });
+  const choices = [
+    { title: t("inbox.selection.start"), icon: ListChecks, onPress: onSelect },
+    { title: t("inbox.menu.refresh"), icon: RefreshCw, disabled, onPress: onRefresh },
+  ];
   return (
     <>
       <IconButton
@@ -34,20 +28,21 @@ export const InboxMenu = ({ onSelect, onRefresh }) => {
         tone="muted"
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={t("inbox.menu.title")} onClose={() => setOpen(false)}>
-        <Card>
-          <Row {...item(t("inbox.selection.start"), ListChecks, onSelect)} />
-          <Row {...item(t("inbox.menu.refresh"), RefreshCw, onRefresh)} disabled={disabled} />
-          <ToggleRow
-            title={t("inbox.away.title")}
-            hint={t("inbox.away.hint")}
-            start={<Icon as={Moon} tone="muted" />}
-            value={away}
-            disabled={disabled}
-            onChange={setAway}
-          />
-        </Card>
-      </Sheet>
+      <MenuSheet
+        open={open}
+        title={t("inbox.menu.title")}
+        choices={choices}
+        onClose={() => setOpen(false)}
+      >
+        <ToggleRow
+          title={t("inbox.away.title")}
+          hint={t("inbox.away.hint")}
+          start={<Icon as={Moon} tone="accentText" />}
+          value={away}
+          disabled={disabled}
+          onChange={setAway}
+        />
+      </MenuSheet>
     </>
   );
 };
