@@ -1,3 +1,4 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Clock from "lucide-react-native/icons/clock";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Lock from "lucide-react-native/icons/lock";
@@ -5,7 +6,7 @@ import { replyWindow } from "#core/replyWindow";
 import { MINUTE } from "#core/time";
 import { useClock } from "../hooks/useClock";
 import { t } from "../i18n";
-import { formatSpan } from "../i18n/format";
+import { formatSpan, formatWake } from "../i18n/format";
 import { Badge } from "./Badge";
 
 /** Amber at the business's wait target, and red at three times it. */
@@ -28,6 +29,11 @@ export const WaitBadge = ({ conversation: { status, waitingSince }, targetMinute
       label={t("chat.waiting", { span: formatSpan(waited) })}
     />
   );
+};
+
+export const WakeBadge = ({ time }) => {
+  const when = useClock((now) => formatWake(time, now));
+  return <Badge icon={AlarmClock} label={t("chat.wakes", { when })} />;
 };
 
 export const WindowBadge = ({ conversation }) => {

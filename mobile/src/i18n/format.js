@@ -24,6 +24,12 @@ export const formatDay = (time, now) => {
 export const formatRecent = (time, now) =>
   differenceInCalendarDays(now, time) === 0 ? formatClock(time) : formatDay(time, now);
 
+/** "14:30", "tomorrow 09:00" or "Fri 8 Jan 09:00", in the phone's zone. */
+export const formatWake = (time, now) => {
+  const day = ["today", "tomorrow"][differenceInCalendarDays(time, now)] ?? "other";
+  return t(`common.when.${day}`, { day: format(time, "EEE d MMM"), time: formatClock(time) });
+};
+
 export const formatCount = (count) => (count > 999 ? "999+" : String(count));
 
 export const firstName = (name) => name.trim().split(/\s+/)[0];

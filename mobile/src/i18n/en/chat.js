@@ -1,5 +1,6 @@
 export default {
   waiting: "{{span}} waiting",
+  wakes: "Wakes {{when}}",
   windowOpen: "Open · {{span}} left",
   windowClosed: "Window closed",
   assign: { me: "{{name}} (you)", nobody: "Nobody", away: "Away", current: "Current assignee" },

@@ -26,6 +26,7 @@ export default {
   notCached: "You are offline, and this is not saved on your phone yet.",
   today: "Today",
   yesterday: "Yesterday",
+  when: { today: "{{time}}", tomorrow: "tomorrow {{time}}", other: "{{day}} {{time}}" },
   span: { minutes: "{{amount}} m", hours: "{{amount}} h", days: "{{amount}} d" },
   roles: { admin: "Admin", agent: "Agent" },
   channels: { whatsapp: "WhatsApp", web: "Web", email: "Email" },

@@ -3,7 +3,6 @@ export default {
   withMe: "with you",
   unassigned: "unassigned",
   closed: "Closed",
-  snoozedUntil: "Snoozed until {{day}}, {{time}}",
   menu: { open: "More", contact: "Contact details", markUnread: "Mark unread" },
   actions: {
     takeOver: "Take over",
@@ -53,7 +52,7 @@ export default {
   markedMessage: "Found here",
 
   noteFrom: "Note from {{name}} · team only",
-  eventUntil: "{{body}} until {{day}}, {{time}}",
+  eventUntil: "{{body}} until {{when}}",
   autoReply: "Automatic reply: {{body}}",
   bounce: "Delivery report: {{body}}",
   template: "TEMPLATE",

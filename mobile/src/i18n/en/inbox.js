@@ -42,8 +42,6 @@ export default {
   unread: "{{count}} unread",
   assignedTo: "Assigned to {{name}}",
   teammate: "Teammate",
-  wakes: "Wakes {{when}}",
-  when: { today: "{{time}}", tomorrow: "tomorrow {{time}}", later: "{{day}} {{time}}" },
   actions: {
     takeOver: "Take over",
     assign: "Assign",

@@ -1,15 +1,7 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format } from "date-fns/format";
 import { t } from "../../i18n";
-import { firstName, formatClock } from "../../i18n/format";
+import { firstName } from "../../i18n/format";
 
 const OWN_KINDS = ["voice", "sticker", "location", "contacts"];
-
-/** "14:30", "tomorrow 09:00" or "Fri 8 Jan 09:00", in the phone's zone. */
-export const formatWake = (time, now) => {
-  const day = ["today", "tomorrow"][differenceInCalendarDays(time, now)] ?? "later";
-  return t(`inbox.when.${day}`, { day: format(time, "EEE d MMM"), time: formatClock(time) });
-};
 
 const kindOf = ({ kind, attachments: [file] = [] }) => {
   if (OWN_KINDS.includes(kind)) return kind;

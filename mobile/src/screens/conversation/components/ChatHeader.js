@@ -2,14 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
-import { WindowBadge } from "../../../components/ChatBadges";
+import { WakeBadge, WindowBadge } from "../../../components/ChatBadges";
 import { BackButton } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { useBusiness } from "../../../hooks/useBusiness";
-import { useClock } from "../../../hooks/useClock";
 import { useMembers } from "../../../hooks/useResource";
 import { t } from "../../../i18n";
-import { formatClock, formatDay } from "../../../i18n/format";
 import { ChatMenu } from "./ChatMenu";
 
 const useAssigneeWords = ({ assigneeId, channel }) => {
@@ -19,11 +17,6 @@ const useAssigneeWords = ({ assigneeId, channel }) => {
   // "Hand over" already says whose it is, and the window's badge needs the room.
   if (assigneeId === memberId) return channel !== "whatsapp" && t("conversation.withMe");
   return assignee && t("conversation.withTeammate", { name: assignee.displayName });
-};
-
-const SnoozeBadge = ({ until }) => {
-  const day = useClock((now) => formatDay(until, now));
-  return <Badge label={t("conversation.snoozedUntil", { day, time: formatClock(until) })} />;
 };
 
 const Identity = ({ conversation, onPress }) => {
@@ -47,7 +40,7 @@ const Identity = ({ conversation, onPress }) => {
           </Text>
           <WindowBadge conversation={conversation} />
           {status === "closed" && <Badge label={t("conversation.closed")} />}
-          {status === "snoozed" && <SnoozeBadge until={snoozeUntil} />}
+          {status === "snoozed" && <WakeBadge time={snoozeUntil} />}
         </View>
       </View>
     </Pressable>

@@ -5,7 +5,7 @@ import { Text } from "../../../components/Text";
 import { haptics } from "../../../device/haptics";
 import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
-import { firstName, formatClock, formatDay } from "../../../i18n/format";
+import { firstName, formatWake } from "../../../i18n/format";
 import { Attachments } from "../attachments";
 import { useChat } from "../ChatContext";
 import { Bubble } from "./Bubble";
@@ -19,12 +19,8 @@ const QuietLine = (props) => (
 
 const Event = ({ message: { body, details } }) => {
   const until = details.snoozeUntil;
-  const day = useClock((now) => until && formatDay(until, now));
-  return (
-    <QuietLine>
-      {until ? t("conversation.eventUntil", { body, day, time: formatClock(until) }) : body}
-    </QuietLine>
-  );
+  const when = useClock((now) => until && formatWake(until, now));
+  return <QuietLine>{until ? t("conversation.eventUntil", { body, when }) : body}</QuietLine>;
 };
 
 const Note = ({ message }) => (

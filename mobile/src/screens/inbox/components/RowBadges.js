@@ -1,23 +1,24 @@
-import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Check from "lucide-react-native/icons/check";
 import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Mail from "lucide-react-native/icons/mail";
 import { View } from "react-native";
 import { Badge } from "../../../components/Badge";
-import { WaitBadge, WindowBadge } from "../../../components/ChatBadges";
+import { WaitBadge, WakeBadge, WindowBadge } from "../../../components/ChatBadges";
 import { useBusiness } from "../../../hooks/useBusiness";
-import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
-import { formatWake } from "../wording";
 
-const WakeBadge = ({ time }) => {
-  const when = useClock((now) => formatWake(time, now));
-  return <Badge icon={AlarmClock} label={t("inbox.wakes", { when })} />;
-};
+const PageBadge = ({ url, left }) => (
+  <Badge
+    icon={left ? EyeOff : Eye}
+    tone={left ? "muted" : "accentText"}
+    label={new URL(url).pathname}
+  />
+);
 
 /** `amongAll` is for a list that mixes statuses. */
 export const RowBadges = ({ conversation, amongAll }) => {
-  const { status, snoozeUntil, currentPageUrl, subject, waitingSince } = conversation;
+  const { status, snoozeUntil, currentPageUrl, subject, waitingSince, details } = conversation;
   const { waitTargetMinutes } = useBusiness();
   return (
     <View className="flex-1 flex-row flex-wrap gap-1.5">
@@ -26,7 +27,7 @@ export const RowBadges = ({ conversation, amongAll }) => {
       <WaitBadge conversation={conversation} targetMinutes={waitTargetMinutes} />
       <WindowBadge conversation={conversation} />
       {currentPageUrl && status !== "closed" && (
-        <Badge icon={Eye} tone="accentText" label={new URL(currentPageUrl).pathname} />
+        <PageBadge url={currentPageUrl} left={details?.visitorLeftAt} />
       )}
       {Boolean(subject) && !waitingSince && <Badge icon={Mail} label={subject} />}
     </View>

@@ -7,8 +7,8 @@ import { showToast } from "../../../components/toast";
 import { haptics } from "../../../device/haptics";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { t } from "../../../i18n";
+import { formatWake } from "../../../i18n/format";
 import { ROW_ACTIONS } from "../rowActions";
-import { formatWake } from "../wording";
 
 const NEEDS_A_CHOICE = ["snooze", "assign"];
 
