@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { storedPhone } from "../phones.js";
 import { CHANNELS } from "../views.js";
-import { email, paging, words } from "./common.js";
+import { email, instant, paging, words } from "./common.js";
 
 export const CONTACT_LIMITS = { name: 200, tag: 40, tags: 30, notes: 10_000, subject: 200 };
 
@@ -65,7 +65,9 @@ export const contactsQuery = z.object({
 
 export const pageQuery = z.object(paging);
 
-export const emailSubject = words(CONTACT_LIMITS.subject, "Write a subject.").overwrite((text) =>
+export const removalsQuery = pageQuery.extend({ since: instant.optional() });
+
+const emailSubject = words(CONTACT_LIMITS.subject, "Write a subject.").overwrite((text) =>
   text.replace(/\s+/g, " "),
 );
 

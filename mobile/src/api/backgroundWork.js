@@ -1,11 +1,11 @@
 import { catchUp, stayConnected } from "./connection";
 import { followCrashSettings } from "./crashReports";
-import { forgetErased } from "./erasures";
 import { keepFilesTidy } from "./files/tidy";
 import { syncInbox } from "./inbox/sync";
 import { syncMemberships } from "./memberships";
 import { receiveNotifications } from "./notifications";
 import { runOutbox } from "./outbox/run";
+import { followRemovals } from "./removals";
 import { keepCacheSaved, restoreCache } from "./savedCache";
 import { syncThreads } from "./thread/sync";
 
@@ -21,7 +21,7 @@ export const BACKGROUND_WORK = [
   syncMemberships,
   syncInbox,
   syncThreads,
-  forgetErased,
+  followRemovals,
   runOutbox,
   followCrashSettings,
   receiveNotifications,

@@ -4,6 +4,7 @@ import { inboxSlice } from "./inbox";
 import { notificationsSlice } from "./notifications";
 import { outboxSlice } from "./outbox";
 import { createPersistedStore } from "./persistedStore";
+import { removalsSlice } from "./removals";
 import { traySlice } from "./tray";
 import { workspaceSlice } from "./workspace";
 
@@ -15,6 +16,7 @@ const SLICES = [
   outboxSlice,
   cacheSlice,
   notificationsSlice,
+  removalsSlice,
 ];
 
 /** Each account has a store of its own, so nothing of one can show under another. */

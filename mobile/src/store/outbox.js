@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { chatMerged, chatsErased } from "./removals";
 import { businessLost } from "./workspace";
 
 const find = ({ sends }, clientId) => sends.find((send) => send.clientId === clientId);
@@ -46,9 +47,20 @@ const slice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(businessLost, (state, { payload }) => {
-      state.sends = state.sends.filter(({ businessId }) => businessId !== payload);
-    }),
+    builder
+      .addCase(chatsErased, (state, { payload: { ids } }) => {
+        state.sends = state.sends.filter(({ conversationId }) => !ids.includes(conversationId));
+      })
+      .addCase(chatMerged, ({ sends }, { payload: { fromId, intoId } }) => {
+        for (const send of sends.filter(({ conversationId }) => conversationId === fromId)) {
+          send.conversationId = intoId;
+          // It was refused only for its old address.
+          if (send.refusal?.code === "not_found") send.refusal = null;
+        }
+      })
+      .addCase(businessLost, (state, { payload }) => {
+        state.sends = state.sends.filter(({ businessId }) => businessId !== payload);
+      }),
   selectors: {
     selectSends: (state) => state.sends,
     selectSend: find,

@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { sendQueued } from "./outbox";
+import { chatIdIn, chatMerged, chatsErased } from "./removals";
 import { businessLost } from "./workspace";
 
 const dropWhere = (state, matches) => {
@@ -19,6 +20,12 @@ const slice = createSlice({
       .addCase(sendQueued, (state, { payload: { attachments = [] } }) =>
         dropWhere(state, (file) => attachments.some(({ localId }) => localId === file.localId)),
       )
+      .addCase(chatsErased, (state, { payload: { ids } }) =>
+        dropWhere(state, ({ conversationId }) => ids.includes(chatIdIn(conversationId))),
+      )
+      .addCase(chatMerged, ({ files }, { payload: { fromId, intoId } }) => {
+        for (const file of files) file.conversationId = file.conversationId.replace(fromId, intoId);
+      })
       .addCase(businessLost, (state, { payload }) =>
         dropWhere(state, ({ businessId }) => businessId === payload),
       ),

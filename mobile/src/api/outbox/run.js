@@ -36,7 +36,8 @@ export const runOutbox = (account) => {
     try {
       await deliver(account, send, controller);
     } catch (error) {
-      if (stopped || !selectSend(store.getState(), clientId)) return true;
+      // Discarded meanwhile, or moved to the chat into which its own was merged.
+      if (stopped || selectSend(store.getState(), clientId)?.conversationId !== chatId) return true;
       if (mayPassLater(error)) return false;
       const refusal = { code: error.code, reason: describeError(error) };
       store.dispatch(sendRefused({ clientId, refusal }));

@@ -1,6 +1,7 @@
 import { itemParams as params } from "#core/schemas/common";
 import * as schemas from "#core/schemas/contacts";
 import * as contacts from "../../services/contacts/contacts.js";
+import { listRemovals } from "../../services/contacts/removals.js";
 import { startChat } from "../../services/contacts/startChat.js";
 
 export default (http, app) => {
@@ -14,6 +15,17 @@ export default (http, app) => {
     "/contacts",
     { schema: { summary: "Add a contact", body: schemas.newContactBody } },
     ({ member, body }) => contacts.addContact(app, member.businessId, body),
+  );
+
+  http.get(
+    "/contacts/removals",
+    {
+      schema: {
+        summary: "The ids of erased and merged contacts, oldest first",
+        querystring: schemas.removalsQuery,
+      },
+    },
+    ({ member, query }) => listRemovals(app, member.businessId, query),
   );
 
   http.get("/contacts/:id", { schema: { summary: "One contact", params } }, ({ member, params }) =>

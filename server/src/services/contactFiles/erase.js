@@ -1,13 +1,12 @@
-import { EVENTS } from "#core/events";
 import { countryOf, storedPhone } from "#core/phones";
 import { badInput, notFound } from "#core/refusal";
 import { email, id } from "#core/schemas/common";
 import { visitorRoom, VISITORS_ERASED } from "../../channels/web/visitors.js";
-import { ROOMS, TOPICS } from "../../platform/bus.js";
 import * as stored from "../../repositories/contactFiles.js";
 import { lockConversationsOfContacts } from "../../repositories/conversations.js";
 import { findContactsByKeys } from "../../repositories/identities.js";
 import { changeChats } from "../chats/work.js";
+import { recordRemoval } from "../contacts/removals.js";
 import { spellingsOf } from "../contacts/whatsappIdentity.js";
 import { discardFiles } from "../files.js";
 import { announceResource } from "../resources.js";
@@ -30,12 +29,9 @@ const tracesOf = async (db, business, person, country) => {
   return { phones, ids: await idsKeyedBy(keys) };
 };
 
-const announce = (app, businessId, contacts, chats) => {
-  const ids = [...contacts, ...chats].map(({ id }) => id);
-  app.bus.emit(ROOMS.business(businessId), EVENTS.contactsErased, { businessId, ids });
+const announce = (app, businessId, chats) => {
   for (const resource of ["contacts", "tickets", "campaigns"])
     announceResource(app, businessId, resource);
-  app.bus.publish(TOPICS.inboxChanged, [businessId]);
   const webChats = chats.filter(({ channel }) => channel === "web");
   app.bus.publish(
     VISITORS_ERASED,
@@ -57,7 +53,11 @@ export const erasePerson = async (app, { businessId, person, country }) => {
       contactIds,
       chats.map(({ id }) => id),
     );
-    work.onCommit(() => announce(app, businessId, contacts, chats));
+    await recordRemoval(app, work, businessId, {
+      ids: [...contacts, ...chats].map(({ id }) => id),
+      fileIds: files.map(({ id }) => id),
+    });
+    work.onCommit(() => announce(app, businessId, chats));
     return { contacts, chats, files };
   });
   await discardFiles(app, files);

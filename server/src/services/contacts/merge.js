@@ -1,10 +1,9 @@
-import { EVENTS } from "#core/events";
 import { mergedChat, mergedContact } from "#core/merging";
-import { ROOMS, TOPICS } from "../../platform/bus.js";
 import { lockContactsKnownBy } from "../../repositories/contactFiles.js";
 import { updateContact } from "../../repositories/contacts.js";
 import { lockConversationsOfContacts } from "../../repositories/conversations.js";
 import { emptyChatInto, emptyContactInto, firstSeqOf } from "../../repositories/merging.js";
+import { recordRemoval } from "./removals.js";
 
 /**
  * `lastMessage` has to stay the last to arrive. So the other chat's messages follow the kept one's
@@ -54,12 +53,8 @@ export const mergeContact = async (app, work, chat, otherId) => {
   const { listed } = chat.conversation;
   chat.log("contactMerged", { name: other.name });
   chat.set({ listed });
-  work.onCommit(() => {
-    app.bus.emit(ROOMS.business(businessId), EVENTS.contactsMerged, {
-      businessId,
-      from: { contactId: otherId, conversationId: twin?.conversation.id ?? null },
-      into: { contactId, conversationId },
-    });
-    app.bus.publish(TOPICS.inboxChanged, [businessId]);
+  await recordRemoval(app, work, businessId, {
+    from: { contactId: otherId, conversationId: twin?.conversation.id ?? null },
+    into: { contactId, conversationId },
   });
 };
