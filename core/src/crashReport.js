@@ -5,8 +5,26 @@ const BUNDLE = /(-[0-9a-f]{32}\.js|\.(js)?bundle)$/;
 
 const isOurs = ({ filename, lineno }) => BUNDLE.test(filename) && lineno !== undefined;
 
-const withoutWords = ({ type, mechanism, stacktrace }) => ({
+// The fixed phrases of the commonest faults in JavaScript and React. Only the phrase is kept.
+const STOCK_PHRASE = new RegExp(
+  [
+    "Cannot (read|set) propert(y|ies)",
+    "Cannot (convert|destructure)",
+    "(undefined|null) is not an object",
+    "is not (a function|a constructor|iterable|defined)",
+    "doesn't exist",
+    "Invalid (time value|time zone|array length)",
+    "Maximum (call stack size|update depth) exceeded",
+    "Rendered (more|fewer) hooks",
+    "Too many re-renders",
+    "Minified React error #\\d{1,3}",
+    "JSON Parse error|is not valid JSON",
+  ].join("|"),
+);
+
+const withoutWords = ({ type, value, mechanism, stacktrace }) => ({
   type: /^\w+$/.test(type) ? type : "Error",
+  value: STOCK_PHRASE.exec(value)?.[0],
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   stacktrace: { frames: stacktrace?.frames?.filter(isOurs) ?? [] },
 });

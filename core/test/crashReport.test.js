@@ -28,6 +28,15 @@ it("keeps an error's type, release and real frames on each platform, and none of
   assert.deepEqual(report.exception.values[0].stacktrace.frames, real);
 });
 
+it("says what kind of fault it was, in the engine's stock phrase alone", () => {
+  const phraseOf = (value) =>
+    toCrashReport({ exception: { values: [{ type: "Error", value }] } }).exception.values[0].value;
+  assert.equal(phraseOf(`Cannot read property '${SECRET}' of undefined`), "Cannot read property");
+  assert.equal(phraseOf(`"${SECRET}" is not valid JSON`), "is not valid JSON");
+  assert.equal(phraseOf(`Minified React error #31; args[]=${SECRET}`), "Minified React error #31");
+  assert.equal(phraseOf(SECRET), undefined);
+});
+
 it("sends nothing for an event that is not an error", () => {
   assert.equal(toCrashReport({ message: SECRET }), null);
 });
