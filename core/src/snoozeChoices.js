@@ -6,7 +6,7 @@ import { tomorrowMorning } from "./zones.js";
 const SHORTEST_SNOOZE_MS = 5 * MINUTE;
 
 /** When the first of the chats' open reply windows closes; null if none is open. */
-export const firstWindowClose = (conversations, now) => {
+const firstWindowClose = (conversations, now) => {
   const closings = conversations
     .map((conversation) => replyWindow(conversation, now))
     .filter((window) => window?.open)

@@ -25,7 +25,7 @@ const MEMBERSHIP = {
   closed: ({ status }) => status === "closed",
 };
 
-export const passesFilters = (conversation, { channel, tag, unread }) =>
+const passesFilters = (conversation, { channel, tag, unread }) =>
   (!channel || conversation.channel === channel) &&
   (!tag || conversation.contact.tags.includes(tag)) &&
   (!unread || conversation.unreadCount > 0);

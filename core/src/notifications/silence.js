@@ -32,7 +32,7 @@ const findQuietSpan = (quietHours, now) => {
 const known = new WeakMap();
 
 /** The unbroken quiet `{ start, end }` that holds `now`, or else the next one, or null. */
-export const quietSpan = (quietHours, now) => {
+const quietSpan = (quietHours, now) => {
   if (!quietHours.enabled) return null;
   const last = known.get(quietHours);
   if (last && last.since <= now && now < (last.span?.end ?? Infinity)) return last.span;

@@ -1,9 +1,6 @@
 export const findUserByEmail = (db, email) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 
-export const findUser = (db, id) =>
-  db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirst();
-
 export const insertUser = (db, user) =>
   db.insertInto("users").values(user).returningAll().executeTakeFirstOrThrow();
 
