@@ -30,7 +30,9 @@ export const receive = (conversation, { placedAt, sentAt, assigneeAway }) => ({
 export const reply = (conversation, { actorId, unseen = NOTHING_UNSEEN }) => ({
   ...conversation,
   assigneeId: conversation.assigneeId ?? actorId,
-  waitingSince: conversation.waitingSince && unseen.since,
+  // An unseen message that someone has answered since must not make the wait longer.
+  waitingSince:
+    conversation.waitingSince && unseen.since && latest(conversation.waitingSince, unseen.since),
   unreadCount: Math.min(conversation.unreadCount, unseen.count),
 });
 
@@ -59,6 +61,12 @@ export const assign = (conversation, { actor, assigneeId }) => {
     throw forbidden("Only an admin can pass on a teammate's chat. Take it over first.");
   }
   return { ...conversation, assigneeId };
+};
+
+/** It opens the chat, so that it is in the new owner's Mine. */
+export const handOver = (conversation, facts) => {
+  if (facts.assigneeId === facts.actor.id) throw badInput("Pick a teammate, or use Take over.");
+  return opened(assign(conversation, facts));
 };
 
 export const snooze = (conversation, { actorId, snoozeUntil, now, unseen = NOTHING_UNSEEN }) => {

@@ -47,6 +47,16 @@ describe("waiting and unread", () => {
     assert.deepEqual([waitingSince, unreadCount], [newer.lastMessage.createdAt, 1]);
   });
 
+  it("never lengthens a wait by a reply that is sent late", async () => {
+    const { ana, ben, chat, write } = await oneChat();
+    await write("And in red?");
+    await ben.send(chat, "Both are in");
+    const { waitingSince } = await write("Can you hold one?");
+    const late = { lastSeenMessageId: chat.lastMessage.id, sendAnyway: true };
+    await ana.send(chat, "Blue is in", late);
+    assert.equal((await ana.chat(chat)).waitingSince, waitingSince);
+  });
+
   it("leaves a teammate's chat unread when a lead looks at it", async () => {
     const { ana, ben, chat } = await oneChat();
     await ben.act(chat, "take-over");

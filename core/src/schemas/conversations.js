@@ -38,6 +38,7 @@ const bulkItems = z.array(seenBody.extend({ id })).min(1).max(LIMITS.bulkConvers
 
 export const bulkBody = z.discriminatedUnion("action", [
   z.object({ action: z.literal("assign"), items: bulkItems, assigneeId: id.nullable() }),
+  z.object({ action: z.literal("handOver"), items: bulkItems, assigneeId: id, note: handOverNote }),
   z.object({ action: z.literal("snooze"), items: bulkItems, snoozeUntil: instant }),
   z.object({
     action: z.enum(["takeOver", "close", "reopen", "read", "markUnread"]),
@@ -56,7 +57,7 @@ export const sendBody = seenBody.extend({
   body: z.string().trim().max(LIMITS.emailText).default(""),
   attachments: z.array(z.object({ id })).max(LIMITS.attachmentsPerMessage).default([]),
   buttons: z.array(linkButton).max(LIMITS.linkButtons.web).default([]),
-  templateId: id.optional(),
+  templateId: id.nullish(),
   variables: z.unknown().optional(),
   sendAnyway: z.boolean().default(false),
 });

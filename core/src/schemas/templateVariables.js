@@ -4,17 +4,25 @@ import { renderTemplate, slotsOf, TEMPLATE_LIMITS, valueIn } from "../templates.
 
 const MOST_VALUES = 200;
 
-const values = z
-  .array(z.string("Give text.").trim().max(TEMPLATE_LIMITS.link).default(""))
-  .max(MOST_VALUES)
-  .default([]);
+/** `{ "1": "Sam" }` as `["Sam"]`, and anything else as it is. */
+const unnumbered = (given) =>
+  given &&
+  typeof given === "object" &&
+  Object.keys(given).every((key, index) => Number(key) === index + 1)
+    ? Object.values(given)
+    : given;
+
+const value = z.preprocess(
+  (given) => (typeof given === "number" ? String(given) : given),
+  z.string("Give text.").trim().max(TEMPLATE_LIMITS.link).default(""),
+);
+
+const values = z.preprocess(unnumbered, z.array(value).max(MOST_VALUES)).default([]);
 
 // Most templates have variables only in their body: `["Sam"]` and `{ "1": "Sam" }` fill those.
 const expandShorthand = (given) => {
-  if (Array.isArray(given)) return { body: given };
-  const keys = Object.keys(given ?? {});
-  const isNumbered = keys.every((key, index) => Number(key) === index + 1);
-  return typeof given !== "string" && isNumbered ? { body: Object.values(given ?? {}) } : given;
+  const listed = unnumbered(given ?? []);
+  return Array.isArray(listed) ? { body: listed } : given;
 };
 
 /** A template's values, in the order of its slots. */

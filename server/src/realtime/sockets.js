@@ -4,6 +4,7 @@ import { notFound, Refusal } from "#core/refusal";
 import { id } from "#core/schemas/common";
 import { ROOMS, TOPICS } from "../platform/bus.js";
 import { importFolder } from "../platform/modules.js";
+import { findOnlyBusinessId } from "../repositories/members.js";
 import { requireMember, requireSession, requireUser } from "../services/access.js";
 import { onCommand } from "./commands.js";
 import { presenceOf, trackPresence } from "./presence.js";
@@ -28,13 +29,17 @@ const joinBusiness = async (app, socket, businessId) => {
   return { viewers: presenceOf(app).viewersIn(businessId) };
 };
 
+/** The business that the handshake names, or else the only one that the person has. */
+const firstBusinessOf = async (app, { handshake, data }) =>
+  id.safeParse(handshake.auth.businessId).data ?? findOnlyBusinessId(app.db, data.userId);
+
 const welcome = (app, socket) => {
   socket.join([ROOMS.user(socket.data.userId), ROOMS.session(socket.data.sessionId)]);
   onCommand(app, socket, COMMANDS.joinBusiness, id, (businessId) =>
     joinBusiness(app, socket, businessId),
   );
   trackPresence(app, socket);
-  const { data: businessId } = id.safeParse(socket.handshake.auth.businessId);
+  const { firstBusinessId: businessId } = socket.data;
   // Asked for without an acknowledgement, so there is nobody to tell of a refusal.
   if (businessId) joinBusiness(app, socket, businessId).catch(() => {});
 };
@@ -102,6 +107,7 @@ export const attachRealtime = async (app, httpServer) => {
   io.use(async (socket, next) => {
     try {
       Object.assign(socket.data, await requireUser(app, socket.handshake.auth.token));
+      socket.data.firstBusinessId = await firstBusinessOf(app, socket);
       next();
     } catch (error) {
       const code = error instanceof Refusal ? "unauthorized" : "unavailable";

@@ -26,6 +26,15 @@ export const findSessionMember = async (db, sessionId, businessId) => {
   return rows[0];
 };
 
+/** Undefined for someone with several businesses, or none. */
+export const findOnlyBusinessId = async (db, userId) => {
+  const { rows } = await sql`
+    select business_id from members where user_id = ${userId} and removed_at is null limit 2`.execute(
+    db,
+  );
+  return rows.length === 1 ? rows[0].businessId : undefined;
+};
+
 export const upsertMember = (db, { businessId, userId, displayName, role }) =>
   db
     .insertInto("members")

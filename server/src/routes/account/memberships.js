@@ -4,8 +4,13 @@ import { notificationChanges } from "#core/schemas/notifications";
 import { changeMembership, membershipsOf } from "../../services/memberships.js";
 import { wholeList } from "../lists.js";
 
+// Strict, so that a setting in the wrong place is refused instead of seeming saved.
 const membershipBody = z
-  .object({ notifyEnabled: z.boolean(), away: z.boolean(), notifications: notificationChanges })
+  .strictObject({
+    notifyEnabled: z.boolean(),
+    away: z.boolean(),
+    notifications: notificationChanges,
+  })
   .partial();
 
 export default (http, app) => {

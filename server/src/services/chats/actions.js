@@ -1,7 +1,7 @@
 // What a teammate can do to a conversation. Each returns the conversation as it then stands.
 import { isDeepStrictEqual } from "node:util";
 import { LIMITS } from "#core/limits";
-import { badInput, conflict, notFound, Refusal } from "#core/refusal";
+import { conflict, notFound, Refusal } from "#core/refusal";
 import * as rules from "#core/transitions";
 import { holdMember } from "../../repositories/members.js";
 import { findMessageAt } from "../../repositories/messages.js";
@@ -14,11 +14,13 @@ const requireTeammate = async (tx, { businessId }, id) => {
   return member;
 };
 
-const noticeNewOwner = (chat, actor) => {
+const noticeOwner = (chat, { id: actorId, displayName: actorName }) => {
   const [previousAssigneeId, assigneeId] = [chat.before.assigneeId, chat.conversation.assigneeId];
-  if (previousAssigneeId === assigneeId) return;
-  const { id: actorId, displayName: actorName } = actor;
   chat.notice("assignment", { actorId, actorName, previousAssigneeId, assigneeId });
+};
+
+const noticeNewOwner = (chat, actor) => {
+  if (chat.before.assigneeId !== chat.conversation.assigneeId) noticeOwner(chat, actor);
 };
 
 /** Applies a rule, and logs it with what Undo needs, unless it changed nothing. */
@@ -40,10 +42,10 @@ const ACTIONS = {
 
   handOver: async (tx, chat, facts) => {
     const target = await requireTeammate(tx, facts.actor, facts.assigneeId);
-    if (target.id === facts.actor.id) throw badInput("Pick a teammate, or use Take over.");
-    record(chat, rules.assign, facts, ["handedOver", { target }]);
-    // Open, so that it is in the new owner's Mine.
-    chat.set({ status: "open", snoozeUntil: null });
+    chat.apply(rules.handOver, facts);
+    chat.log("handedOver", { actor: facts.actor, target });
+    // Also when the chat was theirs already, since the note is news to them.
+    noticeOwner(chat, facts.actor);
     chat.append({ direction: "note", body: facts.note, author: facts.actor });
   },
 
