@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, it } from "node:test";
+import { HOUR, SECOND, toIso } from "#core/time";
+import { ingest } from "../src/services/chats/ingest.js";
 import { newCustomer, startWorld } from "./support/world.js";
 
 let world, team;
@@ -69,4 +71,27 @@ it("pages through contacts, then messages, showing each chat once", async () => 
     );
     assert.equal(found.at(-1).match.snippet, "The red tandem, please");
   }
+});
+
+it("pages newest first through every status when a name matches very many contacts", async () => {
+  const { ana, business } = await world.addTeam();
+  const arrivals = Array.from({ length: 1100 }, (_, index) => {
+    const { channel, ...sender } = newCustomer(index % 50 === 0 ? "Other" : `Sam ${index}`);
+    const sentAt = toIso(Date.now() - HOUR - index * SECOND);
+    return { channel, sender, sentAt, message: { externalId: `many.${index}`, body: "Hi" } };
+  });
+  await ingest(world.app, business.id, arrivals);
+  const [, closed, snoozed, taken] = await ana.view("unassigned");
+  await ana.act(closed, "close");
+  await ana.act(snoozed, "snooze", { snoozeUntil: toIso(Date.now() + HOUR) });
+  await ana.act(taken, "take-over");
+
+  const names = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await ana.api.get(`/conversations?q=sam&limit=100${cursor}`);
+    names.push(...page.items.map(({ contact }) => contact.name));
+    cursor = page.nextCursor && `&cursor=${page.nextCursor}`;
+  }
+  const everySam = arrivals.map(({ sender }) => sender.name).filter((name) => name !== "Other");
+  assert.deepEqual(names, everySam);
 });

@@ -10,6 +10,9 @@ const TRANSACTION_ATTEMPTS = 5;
 // A lost race on a unique key, or a deadlock: the next attempt sees what the winner wrote.
 const RACE_CODES = new Set(["23505", "40P01"]);
 
+// Our queries are short walks along indexes; the defaults suit long scans of spinning disks.
+const SESSION_SETTINGS = "set timezone = 'UTC'; set jit = off; set random_page_cost = 1.1";
+
 // Connections stay open, as a new one has to plan every statement again.
 const SERVER_POOL = { max: 10, min: 10, keepAlive: true };
 
@@ -19,6 +22,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = f
   const engine = databaseUrl ? null : await startEmbeddedEngine({ directory, log });
   const pool = new pg.Pool({
     connectionTimeoutMillis: 20_000,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     ...(engine?.poolOptions ?? { connectionString: databaseUrl, ...SERVER_POOL }),
   });
   // Without both listeners, a dropped connection ends the process.

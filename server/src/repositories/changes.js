@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { columnSet } from "./columns.js";
+import { columnSet, opaque } from "./columns.js";
 import { MESSAGE_FIELDS } from "./messages.js";
 import { indexedWords } from "./search.js";
 
@@ -22,7 +22,10 @@ const withWords = (message) => ({ ...message, words: indexedWords(message) });
 // The list of ids keeps the planner on the primary key.
 const updateEach = (table, columns, rows) => sql`
   update ${sql.table(table)} old set ${columns.assignFrom("new")} from ${columns.records(rows)} new
-  where old.id = new.id and old.id = any(${rows.map(({ id }) => id)})`;
+  where old.id = new.id and old.id = any(${opaque(
+    rows.map(({ id }) => id),
+    "uuid[]",
+  )})`;
 
 const addToStats = (tallies) => {
   const shard = Math.floor(Math.random() * STAT_SHARDS);

@@ -17,3 +17,9 @@ export const columnSet = (table, fields) => {
 
 /** Escapes LIKE's wildcards, so that what a person typed stays text. */
 export const containing = (text) => `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+
+/**
+ * A parameter that the planner cannot look into. It then keeps one plan for the statement, where
+ * it would otherwise plan anew at each call, which takes as long as these short queries run.
+ */
+export const opaque = (value, type) => sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { columnSet } from "./columns.js";
+import { columnSet, opaque } from "./columns.js";
 
 /** A conversation as the API gives it, from `conversations c` joined to `contacts p`. */
 export const CONVERSATION = sql`
@@ -40,13 +40,13 @@ const lockWhere = async (tx, condition) => {
 const inBusiness = (businessId) => sql`business_id is not distinct from ${businessId}`;
 
 export const lockConversations = (tx, businessId, ids) =>
-  lockWhere(tx, sql`id = any(${ids}) and ${inBusiness(businessId)}`);
+  lockWhere(tx, sql`id = any(${opaque(ids, "uuid[]")}) and ${inBusiness(businessId)}`);
 
 export const lockConversationsOfContacts = (tx, businessId, contactIds, threadKeys) =>
   lockWhere(
     tx,
-    sql`contact_id = any(${contactIds}) and ${inBusiness(businessId)}
-      ${threadKeys ? sql`and thread_key = any(${threadKeys})` : sql``}`,
+    sql`contact_id = any(${opaque(contactIds, "uuid[]")}) and ${inBusiness(businessId)}
+      ${threadKeys ? sql`and thread_key = any(${opaque(threadKeys, "text[]")})` : sql``}`,
   );
 
 export const lockUnfinishedOf = (tx, memberId) =>

@@ -1,10 +1,11 @@
 import { sql } from "kysely";
+import { opaque } from "./columns.js";
 
 /** Contacts known by any of the channel keys, each with the `key` that found it. */
 export const findContactsByKeys = async (db, businessId, keys) => {
   const { rows } = await sql`
     select i.key, c.id, c.name, c.named_by_team, c.phone, c.email, c.opted_out
-    from unnest(${keys}::text[]) as wanted (key)
+    from unnest(${opaque(keys, "text[]")}) as wanted (key)
     cross join lateral (
       select key, contact_id from contact_identities
       where business_id = ${businessId} and key = wanted.key limit 1

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { opaque } from "./columns.js";
 
 export const PUBLIC_MESSAGE_FIELDS = [
   ...["id", "businessId", "conversationId", "seq", "direction", "kind", "passive", "body"],
@@ -32,7 +33,7 @@ export const findMessageByClientId = (db, businessId, clientId) =>
 
 // One index probe for each value, whatever the planner believes about the table's size.
 const probing = (businessId, column, values, select) => sql`
-  select found.* from unnest(${values}::${sql.raw(column === "id" ? "uuid" : "text")}[]) wanted (value)
+  select found.* from unnest(${opaque(values, column === "id" ? "uuid[]" : "text[]")}) wanted (value)
   cross join lateral (
     select ${sql.join(select.map(sql.ref))} from messages
     where ${sql.ref(column)} = wanted.value

@@ -7,6 +7,7 @@ import { matchingFilters } from "./views.js";
 // A tsvector holds 1 MB at most.
 const MOST_INDEXED_WORDS = 4000;
 const RECENT_MESSAGES = 3000;
+const FEW_CONTACTS = 1000;
 
 // Each word carries a mark of its business, so a search reads little of other businesses' index.
 const marked = (businessId, text) =>
@@ -34,13 +35,39 @@ const ofAssignee = ({ assignee, memberId }) => {
 const before = (columns, position) =>
   position ? sql`(${columns}) < (${sql.join(position)})` : sql`true`;
 
+const NEWEST_FIRST = sql`order by c.last_message_at desc, c.id desc`;
+
+// Every listed chat is in one of these, and all but the last have an index in this order.
+const INDEXED_PARTS = [
+  sql`c.status = 'closed'`,
+  sql`c.status = 'open' and c.assignee_id is null`,
+  sql`c.status = 'open' and c.assignee_id is not null`,
+  sql`c.status = 'snoozed'`,
+];
+
+/** Newest first. A few contacts lead to their chats; when many match, recent chats soon fill a page. */
 export const searchByContact = async (db, scope, query, { position, limit }) => {
+  const { rows: matching } = await sql`
+    select id from contacts p where business_id = ${scope.businessId} and ${contactMatches(query)}
+    limit ${sql.lit(FEW_CONTACTS + 1)}`.execute(db);
+  if (matching.length === 0) return [];
+  const wanted = sql`${matchingFilters(scope)} and ${ofAssignee(scope)}
+    and ${before(sql`c.last_message_at, c.id`, position)}`;
+  const ofTheFew = sql`
+    select c.* from unnest(${matching.map(({ id }) => id)}::uuid[]) few (id)
+    cross join lateral (select * from conversations where contact_id = few.id offset 0) c
+    where ${wanted}`;
+  const ofAll = sql.join(
+    INDEXED_PARTS.map(
+      (part) => sql`(select * from conversations c where ${part} and ${wanted} ${NEWEST_FIRST})`,
+    ),
+    sql` union all `,
+  );
   const { rows } = await sql`
-    select ${CONVERSATION} from contacts p join conversations c on c.contact_id = p.id
-    where p.business_id = ${scope.businessId} and ${contactMatches(query)}
-      and ${matchingFilters(scope)} and ${ofAssignee(scope)}
-      and ${before(sql`c.last_message_at, c.id`, position)}
-    order by c.last_message_at desc, c.id desc limit ${sql.lit(limit)}`.execute(db);
+    select ${CONVERSATION} from (
+      select * from (${matching.length > FEW_CONTACTS ? ofAll : ofTheFew}) c ${NEWEST_FIRST} offset 0
+    ) c cross join lateral (select * from contacts where id = c.contact_id limit 1) p
+    where ${contactMatches(query)} ${NEWEST_FIRST} limit ${sql.lit(limit)}`.execute(db);
   return rows;
 };
 

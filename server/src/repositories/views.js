@@ -2,12 +2,13 @@
 import { sql } from "kysely";
 import { LIMITS } from "#core/limits";
 import { ownerShown, VIEW_ORDER, VIEWS } from "#core/views";
+import { opaque } from "./columns.js";
 import { CONVERSATION } from "./conversations.js";
 import { decodeCursor, toPage } from "./paging.js";
 
 const MEMBERSHIP = {
   mine: (owner) =>
-    sql`c.status = 'open' and c.assignee_id ${owner === null ? sql`is not null` : sql`= ${owner}`}`,
+    sql`c.status = 'open' and c.assignee_id ${owner === null ? sql`is not null` : sql`= ${opaque(owner, "uuid")}`}`,
   unassigned: () => sql`c.status = 'open' and c.assignee_id is null`,
   waiting: () => sql`c.status = 'open' and c.waiting_since is not null`,
   snoozed: () => sql`c.status = 'snoozed'`,
@@ -18,7 +19,7 @@ const MEMBERSHIP = {
 export const matchingFilters = ({ businessId, channel, tag, unread }) =>
   sql.join(
     [
-      sql`c.business_id = ${businessId} and c.listed`,
+      sql`c.business_id = ${opaque(businessId, "uuid")} and c.listed`,
       channel && sql`c.channel = ${channel}`,
       unread && sql`c.unread_count > 0`,
       tag &&
@@ -44,7 +45,7 @@ export const listView = async (db, view, scope, { cursor, limit }) => {
   const { rows } = await sql`
     select ${CONVERSATION} from (
       select * from conversations c where ${inView(view, scope)}
-      ${position ? sql`and (${sql.ref(`c.${field}`)}, c.id) ${beyond} (${sql.join(position)})` : sql``}
+      ${position ? sql`and (${sql.ref(`c.${field}`)}, c.id) ${beyond} (${opaque(position[0], "timestamptz")}, ${position[1]})` : sql``}
       ${orderOf(view)} limit ${sql.lit(limit + 1)}
     ) c cross join lateral (select * from contacts where id = c.contact_id limit 1) p
     ${orderOf(view)}`.execute(db);

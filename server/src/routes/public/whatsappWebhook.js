@@ -22,7 +22,11 @@ export default (http, app) => {
 
   http.post(
     WEBHOOK_PATH,
-    { bodyLimit: LARGEST_BODY_BYTES, schema: { summary: "WhatsApp's messages and statuses" } },
+    {
+      helmet: false,
+      bodyLimit: LARGEST_BODY_BYTES,
+      schema: { summary: "WhatsApp's messages and statuses" },
+    },
     async ({ body = "", headers }, reply) => {
       if (await receiveWebhook(app, body, headers["x-hub-signature-256"] ?? "")) return {};
       return refuse(reply, 401, "bad_signature", "The signature does not match.");

@@ -3,6 +3,7 @@ import { notFound } from "#core/refusal";
 import { id, instant } from "#core/schemas/common";
 import { matchRanges } from "#core/searchText";
 import { shorten } from "#core/text";
+import { inSlowLane } from "../../db/slowLane.js";
 import * as contacts from "../../repositories/contacts.js";
 import { findConversation } from "../../repositories/conversations.js";
 import { findMessage } from "../../repositories/messages.js";
@@ -57,7 +58,7 @@ const search = async (app, scope, query, { cursor, limit }) => {
 
 export const listConversations = (app, member, { view, q, cursor, limit, ...filters }) =>
   q
-    ? search(app, scopeOf(member, filters), q, { cursor, limit })
+    ? inSlowLane(app, () => search(app, scopeOf(member, filters), q, { cursor, limit }))
     : listView(app.db, view, scopeOf(member, filters), { cursor, limit });
 
 export const countConversations = (app, member, filters) =>
