@@ -55,3 +55,23 @@ it("replies, notes, keeps its place, and hands over a chat", async () => {
   expect(await screen.findByText("Ana Martins handed this chat to Ben Okafor")).toBeTruthy();
   expect(await api("get", `/conversations/${chat.id}`)).toMatchObject({ assigneeId: ben.id });
 });
+
+it("carries a draft into the chat that its own was merged with", async () => {
+  const { business, ana } = await server.call("addTeam");
+  const before = await server.call("newCustomer", "Inês");
+  const moved = await server.call("newCustomer", "Inês");
+  const kept = await server.call("receive", business, before, "From the old number");
+  const gone = await server.call("receive", business, moved, "From the new number");
+  const open = ({ id }) => act(() => openPlace({ businessId: business.id, conversationId: id }));
+  await launchAs(server, ana);
+  open(gone);
+  await screen.findByLabelText("Message");
+  await type("Message", "Half written");
+
+  const script = require.resolve("./support/changeNumber.mjs");
+  await server.call("run", script, "changeNumber", business.id, before, moved);
+  await waitFor(() => expect(screen.queryByLabelText("Message")).toBeNull());
+  open(kept);
+  expect(await screen.findByText(/Joined with the contact/)).toBeTruthy();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half written");
+});
