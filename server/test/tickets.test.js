@@ -44,6 +44,13 @@ describe("enquiries and tickets", () => {
     assert.notEqual(chat.contactId, earlier.contactId);
   });
 
+  it("says why it refuses a form that is set up for files", async () => {
+    const { business } = await openSite();
+    const post = { method: "POST", body: new FormData() };
+    const answer = await fetch(`${world.url}/enquiries/${business.id}`, post);
+    assert.deepEqual([answer.status, /enctype/.test(await answer.text())], [400, true]);
+  });
+
   it("answers by email and threads the answer, none of which the widget sees", async (t) => {
     const smtp = await startSmtp();
     t.after(smtp.close);

@@ -29,6 +29,9 @@ const allowedRedirect = async (app, businessId, origin, redirect) => {
 
 export default async (http, app) => {
   await http.register(formBody);
+  http.addContentTypeParser("multipart/form-data", async () => {
+    throw badInput("This form cannot carry files. Its author has to remove its enctype.");
+  });
   http.setErrorHandler((error, request, reply) => {
     const { status, message } = toRefusal(error);
     if (status >= 500) request.log.error({ err: error }, "an enquiry failed");
