@@ -1,4 +1,5 @@
 import { listBusinesses } from "../../../server/src/services/team.js";
+import { startMail } from "../mail.js";
 import { startShop } from "../shop.js";
 import { startSimulator } from "../whatsapp/index.js";
 import { seedInbox } from "./inbox.js";
@@ -23,13 +24,20 @@ export const startDemo = async (app) => {
     if (isNew) await seedTemplates(app, business, line);
   }
 
+  const mail = await startMail(app, businesses);
+
   let shop;
   return {
     serverIsUp: async () => {
       const owner = businesses.find(({ name }) => name === SHOP_NAME) ?? businesses[0];
       shop = await startShop(app, owner.id);
-      return { accounts: ACCOUNTS, customerUrl: simulator.url, shopUrl: shop.url };
+      return {
+        accounts: ACCOUNTS,
+        customerUrl: simulator.url,
+        mailUrl: mail.url,
+        shopUrl: shop.url,
+      };
     },
-    close: () => Promise.all([shop?.close(), simulator.close()]),
+    close: () => Promise.all([shop?.close(), mail.close(), simulator.close()]),
   };
 };

@@ -3,7 +3,8 @@ import multipart from "@fastify/multipart";
 import * as z from "zod";
 import { LIMITS } from "#core/limits";
 import { html, sendPage } from "../../../server/src/routes/page.js";
-import { joined, lineAmong, lineSelect, select } from "./pageParts.js";
+import { joined, select } from "../pageParts.js";
+import { lineAmong, lineSelect } from "./lineChoice.js";
 import { PLAYED_MESSAGES } from "./playedMessages.js";
 
 const TITLE = "Play a WhatsApp customer";

@@ -1,7 +1,8 @@
 import formBody from "@fastify/formbody";
 import * as z from "zod";
 import { html, sendPage } from "../../../server/src/routes/page.js";
-import { joined, lineAmong, lineSelect, select } from "./pageParts.js";
+import { joined, select } from "../pageParts.js";
+import { lineAmong, lineSelect } from "./lineChoice.js";
 
 const VERDICTS = {
   PENDING: { APPROVED: "Approve", REJECTED: "Reject" },

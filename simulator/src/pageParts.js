@@ -1,4 +1,4 @@
-import { html } from "../../../server/src/routes/page.js";
+import { html } from "../../server/src/routes/page.js";
 
 export const joined = (pieces) => pieces.reduce((all, piece) => html`${all}${piece}`, html``);
 
@@ -15,14 +15,3 @@ export const select = (label, name, options, chosen) =>
       )}
     </select>
   </label>`;
-
-export const lineSelect = (label, lines, chosen) =>
-  select(
-    label,
-    "line",
-    lines.map(({ phoneNumberId, name }) => [phoneNumberId, name]),
-    chosen,
-  );
-
-export const lineAmong = (lines, id) =>
-  lines.find(({ phoneNumberId }) => phoneNumberId === id) ?? lines[0];
