@@ -149,6 +149,18 @@ describe("two contacts who turn out to be one", () => {
     assert.deepEqual(await ana.view("waiting"), []);
   });
 
+  it("lose none of the messages that arrive while they are merged", async () => {
+    const team = await whatsappChat(world);
+    const { whatsapp, customer } = team;
+    const moved = newCustomer("Inês");
+    await whatsapp.write(moved, "First");
+    const keepWriting = async () => {
+      for (let count = 0; count < 10; count++) await whatsapp.write(moved, "More");
+    };
+    await Promise.all([keepWriting(), whatsapp.write(customer, movingTo(moved)), keepWriting()]);
+    assert.deepEqual([(await said(team)).length, (await contactsOf(team)).length], [22, 1]);
+  });
+
   it("get a scheduled campaign once", async () => {
     const team = await whatsappChat(world);
     const { ana, whatsapp, customer } = team;

@@ -13,6 +13,10 @@ export const lockMessages = async (work, businessId, wanted) => {
   const messages = await findMessagesByIds(work.tx, businessId, {
     ids: places.map(({ id }) => id),
   });
+  // A merge moved one to another chat while this waited for the lock.
+  if (messages.some(({ conversationId }) => !work.chats.has(conversationId))) {
+    return lockMessages(work, businessId, wanted);
+  }
   return new Map(
     messages.flatMap((m) => [m.id, m.externalId].filter(Boolean).map((id) => [id, m])),
   );
