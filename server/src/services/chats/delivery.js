@@ -25,22 +25,21 @@ const handToChannel = async (app, message) => {
   return channelNamed(conversation.channel).send(app, { message, conversation });
 };
 
-/** `{ externalId }` or `{ failure }`. The lease is kept alive for as long as the channel takes. */
+/** `{ externalId }` or `{ failure }`. */
 const attempt = async (app, message) => {
   // The platform has no idempotency key, so a send cut off by a crash is flagged, not repeated.
   if (message.abandoned) return { failure: unknownOutcome() };
+  return handToChannel(app, message).catch((err) => ({ failure: asSendFailure(app, err) }));
+};
+
+/** Keeps the message's lease alive while `work` runs, or another server would take it as cut off. */
+const holdingLease = (app, { id }, work) => {
   const renew = () =>
-    extendLease(app.db, message.id, toIso(app.clock.now() + LEASE_MS)).catch((err) =>
+    extendLease(app.db, id, toIso(app.clock.now() + LEASE_MS)).catch((err) =>
       app.log.warn({ err }, "could not extend a send's lease"),
     );
   const heartbeat = setInterval(renew, LEASE_MS / 3);
-  try {
-    return await handToChannel(app, message);
-  } catch (err) {
-    return { failure: asSendFailure(app, err) };
-  } finally {
-    clearInterval(heartbeat);
-  }
+  return work().finally(() => clearInterval(heartbeat));
 };
 
 const recordOutcome = (app, leased, { externalId, failure }) =>
@@ -69,8 +68,11 @@ export const deliverNextReply = async (app, conversationId) => {
   const lease = { now: toIso(now), until: toIso(now + LEASE_MS) };
   const message = await leaseNextReply(app.db, conversationId, lease);
   if (!message) return false;
-  const outcome = await attempt(app, message);
-  await outlastOutage(() => recordOutcome(app, message, outcome));
+  const outcome = await holdingLease(app, message, async () => {
+    const learnt = await attempt(app, message);
+    await outlastOutage(() => recordOutcome(app, message, learnt));
+    return learnt;
+  });
   const { brokenChannel, message: problem } = outcome.failure ?? {};
   if (brokenChannel) await markChannel(app, message.businessId, brokenChannel, problem);
   return true;
