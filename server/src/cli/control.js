@@ -3,9 +3,12 @@
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import http from "node:http";
+import net from "node:net";
 import path from "node:path";
 import readline from "node:readline";
 import { json } from "node:stream/consumers";
+import { DatabaseInUse } from "../db/embedded/lock.js";
+import { writeDurably } from "../platform/durableFile.js";
 import { randomToken, sameSecret } from "../platform/secrets.js";
 
 const addressFile = ({ dataDir }) => path.join(dataDir, "control.json");
@@ -27,17 +30,37 @@ export const serveOperations = async (app, operations) => {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   const address = JSON.stringify({ port: server.address().port, token, pid: process.pid });
-  await fs.writeFile(addressFile(app.config), address, { mode: 0o600 });
+  await writeDurably(addressFile(app.config), [address]);
   return async () => {
     await fs.rm(addressFile(app.config), { force: true });
     await once(server.close(), "close");
   };
 };
 
-const askServer = async (config, body) => {
-  const { port, token, pid } = JSON.parse(await fs.readFile(addressFile(config), "utf8"));
+const readAddress = async (config) => {
+  const address = JSON.parse(await fs.readFile(addressFile(config), "utf8"));
   // Throws if the server was killed, so that nothing is sent to whoever has its port now.
-  process.kill(pid, 0);
+  process.kill(address.pid, 0);
+  return address;
+};
+
+const unlessNoServer = (error) => {
+  if (!["ENOENT", "ESRCH", "EPERM", "ECONNREFUSED"].includes(error.code)) throw error;
+};
+
+/** A suspended server lets its lock go stale, but the system still takes calls for it. */
+export const refuseIfServed = async (config) => {
+  if (config.databaseUrl) return;
+  const knock = async () => {
+    const link = net.connect((await readAddress(config)).port, "127.0.0.1");
+    await once(link, "connect");
+    return link.destroy();
+  };
+  if (await knock().catch(unlessNoServer)) throw new DatabaseInUse(config.dataDir);
+};
+
+const askServer = async (config, body) => {
+  const { port, token } = await readAddress(config);
   const request = http.request({
     host: "127.0.0.1",
     port,
@@ -51,9 +74,7 @@ const askServer = async (config, body) => {
 
 /** `{ result }` from the running server, or null if none runs on this data folder. */
 export const performOnServer = async (config, name, input, onProgress) => {
-  const response = await askServer(config, { name, input }).catch((error) => {
-    if (!["ENOENT", "ESRCH", "EPERM", "ECONNREFUSED"].includes(error.code)) throw error;
-  });
+  const response = await askServer(config, { name, input }).catch(unlessNoServer);
   if (response?.statusCode !== 202) return null;
   for await (const text of readline.createInterface({ input: response })) {
     const line = JSON.parse(text);

@@ -3,6 +3,7 @@ import { openStorage } from "../../app.js";
 import { readConfig } from "../../platform/config.js";
 import { backUp } from "../../services/backups/backup.js";
 import { restore } from "../../services/backups/restore.js";
+import { refuseIfServed } from "../control.js";
 import { perform, print } from "../perform.js";
 
 const describeBackup = ({ file, files, missingFiles }) =>
@@ -30,7 +31,9 @@ export const register = (program) => {
     .argument("<file>")
     .option("--replace", "overwrite the data that is here")
     .action(async (file, { replace }, command) => {
-      const storage = await openStorage(readConfig(process.env));
+      const config = readConfig(process.env);
+      await refuseIfServed(config);
+      const storage = await openStorage(config);
       const result = await restore(storage, { file, replace }).finally(storage.close);
       print(command, result, describeRestore);
     });

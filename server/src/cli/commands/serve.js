@@ -1,5 +1,6 @@
 import { openApp } from "../../app.js";
 import { readConfig } from "../../platform/config.js";
+import { refuseIfServed } from "../control.js";
 import { serveInForeground } from "../foreground.js";
 import { print } from "../perform.js";
 
@@ -8,6 +9,8 @@ export const register = (program) =>
     .command("serve")
     .description("run the API, sockets, jobs, the web app and the widget")
     .action(async (_, command) => {
-      const { url } = await serveInForeground(await openApp(readConfig(process.env)));
+      const config = readConfig(process.env);
+      await refuseIfServed(config);
+      const { url } = await serveInForeground(await openApp(config));
       print(command, { url }, () => `Team Inbox is at ${url}`);
     });
