@@ -7,8 +7,8 @@ import { startEmbeddedEngine } from "./embedded/engine.js";
 import { migrate } from "./migrate.js";
 
 const TRANSACTION_ATTEMPTS = 5;
-// A lost race on a unique key, or a deadlock: the next attempt sees what the winner wrote.
-const RACE_CODES = new Set(["23505", "40P01"]);
+// A lost race on a unique or foreign key, or a deadlock: the next attempt sees what the winner wrote.
+const RACE_CODES = new Set(["23505", "23503", "40P01"]);
 
 // Our queries are short walks along indexes; the defaults suit long scans of spinning disks.
 const SESSION_SETTINGS = "set timezone = 'UTC'; set jit = off; set random_page_cost = 1.1";
