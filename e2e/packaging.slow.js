@@ -8,6 +8,7 @@ import { startProcess } from "../server/test/support/command.js";
 import { removeFolder, scratchFolder } from "../server/test/support/programs.js";
 
 const QUIET = ["ignore", "ignore", "inherit"];
+const ORDINARY_USER = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : {};
 
 const SOURCES = {
   "a packed tarball": async (folder) => {
@@ -18,7 +19,7 @@ const SOURCES = {
 };
 
 for (const [name, sourceIn] of Object.entries(SOURCES)) {
-  it(`runs the demo outside the checkout, installed from ${name}`, async (test) => {
+  it(`runs the demo and serve outside the checkout, installed from ${name}`, async (test) => {
     const folder = scratchFolder();
     test.after(() => removeFolder(folder));
     const source = await sourceIn(folder);
@@ -29,15 +30,19 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
     });
     assert.equal(fs.existsSync(path.join(folder, "node_modules/expo")), false);
 
+    fs.chmodSync(folder, 0o777);
     const bin = path.join(folder, "node_modules/.bin/team-inbox");
-    const demo = await startProcess("demo", { DATA_DIR: path.join(folder, "data") }, bin);
-    try {
-      assert.match(await (await fetch(demo.url)).text(), /<title>Team Inbox/);
-      for (const address of [`${demo.url}/widget.js`, demo.shopUrl, demo.customerUrl]) {
-        assert.equal((await fetch(address)).status, 200);
+    for (const command of ["demo", "serve"]) {
+      const server = await startProcess(command, {}, { bin, cwd: folder, ...ORDINARY_USER });
+      try {
+        assert.match(await (await fetch(server.url)).text(), /<title>Team Inbox/);
+        const demoPages = command === "demo" ? [server.shopUrl, server.customerUrl] : [];
+        for (const address of [`${server.url}/widget.js`, `${server.url}/health`, ...demoPages]) {
+          assert.equal((await fetch(address)).status, 200);
+        }
+      } finally {
+        await server.stop();
       }
-    } finally {
-      await demo.stop();
     }
   });
 }

@@ -7,8 +7,9 @@ import { fileURLToPath } from "node:url";
 const BIN = fileURLToPath(new URL("../../bin/team-inbox.js", import.meta.url));
 
 // Only the given settings reach the command, and nothing of it can reach Meta.
-const launch = (args, settings, bin = BIN) =>
+const launch = (args, settings, { bin = BIN, ...options } = {}) =>
   spawn(process.execPath, [bin, ...args], {
+    ...options,
     env: { PATH: process.env.PATH, WHATSAPP_API_URL: "http://127.0.0.1:1", ...settings },
   });
 
@@ -32,8 +33,8 @@ export const commandJson = async (args, settings, stdin) => {
 };
 
 /** Starts `serve` or `demo` as a process of its own, and gives what it printed once ready. */
-export const startProcess = async (command, settings, bin) => {
-  const child = launch([command, "--json"], { PORT: "0", ...settings }, bin);
+export const startProcess = async (command, settings, options) => {
+  const child = launch([command, "--json"], { PORT: "0", ...settings }, options);
   let errors = "";
   child.stderr.on("data", (chunk) => (errors += chunk));
   const exited = once(child, "close").then(([code]) => code);
