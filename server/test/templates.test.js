@@ -53,7 +53,11 @@ describe("sending a template", () => {
     );
     const { body: message } = await team.trySend(template, variables);
     assert.equal(message.body, "Hello Inês, your $& {{1}} is ready to collect.");
-    assert.deepEqual(message.details, { header: "Order 77", footer: "Harbor Bikes" });
+    assert.deepEqual(message.details, {
+      templateName: template.name,
+      header: "Order 77",
+      footer: "Harbor Bikes",
+    });
     const { text, links } = await team.received();
     assert.equal(text, `Order 77\n${message.body}\nHarbor Bikes`);
     assert.deepEqual(links, ["https://shop.example/hours", "https://shop.example/orders/77%20b"]);

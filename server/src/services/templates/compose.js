@@ -26,7 +26,7 @@ export const contentFromTemplate = (template, given) => {
     templateId: template.id,
     body,
     buttons: buttons.filter(({ url }) => url),
-    details: { header, footer },
+    details: { templateName: template.name, header, footer },
     delivery: { template: templateSend(template, variables), templateCategory: template.category },
   };
 };

@@ -10,7 +10,8 @@ import { Caption, ContactCard, LinkButton, Location, Quote } from "./parts";
 const originOf = ({ campaignId, templateId, details = {} }) => {
   if (details.forwarded) return t("conversation.forwarded");
   if (!campaignId && !templateId) return null;
-  return t(campaignId ? "conversation.campaign" : "conversation.template");
+  const origin = t(campaignId ? "conversation.campaign" : "conversation.template");
+  return [origin, details.templateName].filter(Boolean).join(" · ");
 };
 
 const Placeholder = ({ children, tone }) => (

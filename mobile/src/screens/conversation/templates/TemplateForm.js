@@ -14,7 +14,12 @@ export const TemplateForm = ({ template, onSend, onBack }) => {
     resolver: zodResolver(z.object({ variables: variablesFor(template) })),
   });
   const send = ({ variables }) =>
-    onSend({ templateId: template.id, variables, body: renderTemplate(template, variables).body });
+    onSend({
+      templateId: template.id,
+      variables,
+      body: renderTemplate(template, variables).body,
+      details: { templateName: template.name },
+    });
   return (
     <>
       <Text weight="semibold" tone="soft">

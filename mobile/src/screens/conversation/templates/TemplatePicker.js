@@ -28,7 +28,7 @@ const Steps = ({ templates, conversation, onSend }) => {
   );
 };
 
-/** `onSend({ templateId, variables, body })`; `body` is the filled-in text, for the queued bubble. */
+/** `onSend({ templateId, variables, body, details })`; the last two are for the queued bubble. */
 export const TemplatePicker = ({ open, onClose, conversation, onSend }) => {
   // Asked for while closed too, so that the templates are at hand offline.
   const query = useSendableTemplates();
