@@ -36,7 +36,7 @@ export const Input = ({ label, icon, end, invalid, multiline, onBlur, ...props }
             fontSize: 16,
             color: colors.text,
           },
-          { outlineWidth: 0, outlineStyle: "solid" },
+          { outlineWidth: 0, outlineStyle: "solid", textOverflow: "ellipsis" },
           multiline && { minHeight: 104, textAlignVertical: "top" },
         ]}
         {...props}

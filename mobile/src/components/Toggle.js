@@ -3,9 +3,9 @@ import { Row } from "./Card";
 
 const Track = ({ value }) => (
   <View
-    className={`h-[30px] w-[50px] justify-center rounded-full px-[3px] ${value ? "items-end bg-accent" : "bg-border"}`}
+    className={`h-[30px] w-[50px] justify-center rounded-full px-[3px] ${value ? "items-end bg-accent" : "bg-muted/60"}`}
   >
-    <View className={`size-6 rounded-full ${value ? "bg-onAccent" : "bg-muted"}`} />
+    <View className="size-6 rounded-full bg-knob" />
   </View>
 );
 

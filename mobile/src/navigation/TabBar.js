@@ -7,19 +7,36 @@ import { Pressable, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { useBusiness } from "../hooks/useBusiness";
+import { useWide } from "../hooks/useWide";
 import { t } from "../i18n";
 
 const ICONS = { Inbox, Contacts, Tickets, Manage, Settings };
 
+const LAYOUTS = {
+  bar: {
+    frame: "items-center px-3",
+    list: "w-full max-w-column flex-row rounded-t-[24px] border-b-0 px-1",
+    tab: "flex-1",
+    clear: ({ bottom }) => ({ paddingBottom: bottom }),
+  },
+  rail: {
+    frame: "",
+    list: "flex-1 border-y-0 border-l-0",
+    tab: "mt-1.5 w-20",
+    clear: ({ top, left }) => ({ paddingTop: top, paddingLeft: left }),
+  },
+};
+
 export const TabBar = ({ state, navigation, insets }) => {
   const { role } = useBusiness();
+  const layout = LAYOUTS[useWide() ? "rail" : "bar"];
   const tabs = state.routes.filter(({ name }) => name !== "Manage" || role === "admin");
   return (
-    <View className="items-center bg-page px-3">
+    <View className={`bg-page ${layout.frame}`}>
       <View
         role="tablist"
-        className="w-full max-w-column flex-row rounded-t-[24px] border border-b-0 border-border bg-bar px-1"
-        style={{ paddingBottom: insets.bottom }}
+        className={`border border-border bg-bar ${layout.list}`}
+        style={layout.clear(insets)}
       >
         {tabs.map((route) => {
           const selected = route === state.routes[state.index];
@@ -30,7 +47,7 @@ export const TabBar = ({ state, navigation, insets }) => {
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(route.name)}
-              className="min-h-[64px] flex-1 items-center justify-center gap-0.5 active:opacity-60"
+              className={`min-h-[64px] items-center justify-center gap-0.5 active:opacity-60 ${layout.tab}`}
             >
               <Icon as={ICONS[route.name]} size={22} tone={tone} />
               <Text

@@ -17,7 +17,7 @@ export const QuickRepliesScreen = ({ navigation }) => {
     <Screen
       back
       title={t("settings.quickReplies.title")}
-      end={<IconButton icon={Plus} tone="accentText" {...add} />}
+      end={<IconButton icon={Plus} tone="onAccent" className="bg-accent" {...add} />}
     >
       <QueryList
         query={useQuickReplies()}

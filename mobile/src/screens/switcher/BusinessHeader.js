@@ -57,9 +57,7 @@ export const BusinessHeader = ({ end }) => {
             <Text variant="title" numberOfLines={1} className="shrink">
               {businessName}
             </Text>
-            <View>
-              <Icon as={ChevronDown} tone="muted" />
-            </View>
+            <Icon as={ChevronDown} tone="muted" />
           </View>
           <Status membership={memberships.find((each) => each.businessId === businessId)} />
         </View>

@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { View } from "react-native";
+import { readablePhone } from "#core/phones";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
@@ -21,10 +22,10 @@ const STATUS_LOOKS = {
   resolved: { tone: "good", action: "reopen", icon: RotateCcw },
 };
 
-const addressOf = ({ replyAddress, contact }) =>
-  replyAddress
-    ? t("tickets.unverified", { address: replyAddress })
-    : (contact.phone ?? contact.email);
+const addressOf = ({ replyAddress, contact }) => {
+  if (replyAddress) return t("tickets.unverified", { address: replyAddress });
+  return contact.phone ? readablePhone(contact.phone) : contact.email;
+};
 
 const TicketDetail = ({ ticket, change, navigation }) => {
   const { businessId, conversationId, contact, channel, source, status, createdAt } = ticket;

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { haptics } from "../../../device/haptics";
 import { keepSwipeFromPage } from "../../../device/swipeTouches";
 import { useBusiness } from "../../../hooks/useBusiness";
@@ -64,6 +64,7 @@ export const ConversationRow = memo(function ConversationRow({ aside, current, o
         className={`select-none border-b border-divider active:bg-surface ${checked || current ? "bg-surface" : "bg-page"}`}
       >
         <RowContent {...content} />
+        {current && <View className="absolute inset-y-0 left-0 w-1 bg-accent" />}
       </Pressable>
     </SwipeableRow>
   );

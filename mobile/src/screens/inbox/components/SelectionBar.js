@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { Pressable, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { LIMITS } from "#core/limits";
 import { Button, IconButton } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
@@ -8,23 +8,19 @@ import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
 import { actionsFor, ROW_ACTIONS } from "../rowActions";
+import { Tile, TileRow } from "./Tiles";
 
 const say = (key, values) => t(`inbox.selection.${key}`, values);
 
 const BEFORE_ANY_IS_CHOSEN = ["assign", "snooze", "close"];
 
 const ActionTile = ({ name, disabled, onPress }) => (
-  <Pressable
-    role="button"
-    disabled={disabled}
-    onPress={onPress}
-    className={`min-h-[48px] min-w-[48px] grow items-center justify-center gap-0.5 rounded-field border border-border bg-surface px-2 py-1 active:opacity-70 ${disabled ? "opacity-50" : ""}`}
-  >
+  <Tile role="button" disabled={disabled} onPress={onPress}>
     <Icon as={ROW_ACTIONS[name].icon} size={18} tone="accentText" />
     <Text variant="caption" weight="semibold" tone="soft">
       {t(`inbox.actions.${name}`)}
     </Text>
-  </Pressable>
+  </Tile>
 );
 
 /** As tall as the search field and the tabs that it replaces, so that no row moves. */
@@ -48,22 +44,16 @@ export const SelectionBar = ({ selection: { chats, full, pickAll, stop }, onAct 
         </View>
         <Button kind="link" label={say("all")} onPress={pickAll} />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ flexGrow: 1 }}
-      >
-        <View className="grow flex-row gap-1.5 px-4 pb-1">
-          {names.map((name) => (
-            <ActionTile
-              key={name}
-              name={name}
-              disabled={!online || chats.length === 0}
-              onPress={() => onAct(name, chats)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <TileRow>
+        {names.map((name) => (
+          <ActionTile
+            key={name}
+            name={name}
+            disabled={!online || chats.length === 0}
+            onPress={() => onAct(name, chats)}
+          />
+        ))}
+      </TileRow>
     </View>
   );
 };

@@ -3,6 +3,7 @@ import { Card, Row, Section } from "../../../components/Card";
 import { Sheet } from "../../../components/Sheet";
 import { ToggleRow } from "../../../components/Toggle";
 import { t } from "../../../i18n";
+import { placeOf } from "../../../i18n/format";
 import { describeDays, phoneZone } from "../quietWords";
 import { QuietHoursForm } from "./QuietHoursForm";
 
@@ -25,13 +26,13 @@ export const QuietHoursSection = ({ settings: { quietHours }, change }) => {
         />
         <Row
           title={t("notifications.quiet.edit")}
-          hint={t("notifications.quiet.zone", { zone: enabled ? timezone : here })}
+          hint={t("notifications.quiet.zone", { place: placeOf(enabled ? timezone : here) })}
           onPress={() => setEditing(true)}
         />
         {enabled && timezone !== here && (
           <Row
             tone="accentText"
-            title={t("notifications.quiet.moveZone", { zone: here })}
+            title={t("notifications.quiet.moveZone", { place: placeOf(here) })}
             end={null}
             onPress={() => save({})}
           />

@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { NOTIFYING_CHANNELS, SCOPES } from "#core/notifications/settings";
 import { CHANNEL_ICONS } from "../../../components/Avatar";
 import { Section } from "../../../components/Card";
@@ -13,14 +12,16 @@ export const ScopeSection = ({ settings: { scope, channels }, change }) => {
       channels: NOTIFYING_CHANNELS.filter((each) => channels.includes(each) !== (each === flipped)),
     });
   return (
-    <Section title={t("notifications.scope")}>
-      <View>
+    <>
+      <Section title={t("notifications.scope")}>
         <ChipChoice
           label={t("notifications.scope")}
           options={SCOPE_OPTIONS}
           value={scope}
           onChange={(value) => change({ scope: value })}
         />
+      </Section>
+      <Section title={t("notifications.channels")}>
         <ChipRow role="group" aria-label={t("notifications.channels")}>
           {NOTIFYING_CHANNELS.map((channel) => (
             <Chip
@@ -33,7 +34,7 @@ export const ScopeSection = ({ settings: { scope, channels }, change }) => {
             />
           ))}
         </ChipRow>
-      </View>
-    </Section>
+      </Section>
+    </>
   );
 };

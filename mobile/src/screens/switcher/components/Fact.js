@@ -4,9 +4,7 @@ import { Text } from "../../../components/Text";
 
 export const Fact = ({ icon, tone, children }) => (
   <View className="shrink flex-row items-center gap-2.5">
-    <View>
-      <Icon as={icon} size={17} tone={tone} />
-    </View>
+    <Icon as={icon} size={17} tone={tone} />
     <Text variant="small" weight="medium" tone={tone} className="shrink">
       {children}
     </Text>
