@@ -1,0 +1,53 @@
+import assert from "node:assert/strict";
+import { describe, it } from "node:test";
+import { until } from "../server/test/support/until.js";
+import { skip } from "./support/browser.js";
+import { button, messageBox, startChat, write } from "./support/chat.js";
+import { repliesIn } from "./support/offline.js";
+import { setStage } from "./support/stage.js";
+
+const UNREACHABLE = 131026;
+
+describe("a chat that cannot be answered just now", { skip }, () => {
+  const stage = setStage();
+
+  it("shows why a reply failed, and sends it once on Retry", async () => {
+    const { ana, open, whatsapp, customer } = await startChat(stage, "whatsapp");
+    const page = await open(ana);
+    whatsapp.failures.push(UNREACHABLE);
+    await write(page, "We do.");
+    await page
+      .getByRole("log")
+      .getByText(/^Not sent: ./)
+      .waitFor();
+    await button(page, "Retry").click();
+    await page.getByLabel("Read", { exact: true }).waitFor();
+    assert.deepEqual(whatsapp.sentTo(customer), ["We do."]);
+    assert.deepEqual(page.problems, []);
+  });
+
+  it("gives a cancelled send's words back, and never sends them", async () => {
+    const { ana, open, chat } = await startChat(stage);
+    const page = await open(ana);
+    await page.getByRole("log").getByText("Do you ship").waitFor();
+    await page.context().setOffline(true);
+    await write(page, "We do not.");
+    await button(page, "Cancel send").click();
+    await until(async () => (await messageBox(page).inputValue()) === "We do not.");
+    await page.context().setOffline(false);
+    await write(page, "We do.");
+    await until(async () => (await repliesIn(ana, chat)).length > 0);
+    assert.deepEqual(await repliesIn(ana, chat), ["We do."]);
+  });
+
+  it("marks it unread, and goes back to the list", async () => {
+    const { ana, open, chat } = await startChat(stage);
+    const page = await open(ana);
+    await until(async () => (await ana.chat(chat)).unreadCount === 0);
+    await button(page, "More").click();
+    await button(page, "Mark unread").click();
+    await page.getByRole("tab", { name: "1 Unassigned" }).click();
+    await page.getByRole("img", { name: "1 unread" }).waitFor();
+    assert.equal((await ana.chat(chat)).unreadCount, 1);
+  });
+});
