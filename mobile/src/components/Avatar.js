@@ -10,7 +10,10 @@ export const CHANNEL_ICONS = { whatsapp: MessageCircle, web: Globe, email: Mail 
 
 const initialsOf = (name) => {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return (letters.length > 1 ? letters[0] + letters.at(-1) : (letters[0] ?? "?")).toUpperCase();
+  // The non-joiner keeps two Arabic initials from reading as a word.
+  return (
+    letters.length > 1 ? `${letters[0]}\u200c${letters.at(-1)}` : (letters[0] ?? "?")
+  ).toUpperCase();
 };
 
 /** Decoration: the name beside it is what a screen reader says. A business's is `square`. */

@@ -16,7 +16,7 @@ export const Card = ({ children, className = "" }) => (
 );
 
 /** A line of a card or list. With `onPress` it is a button, and shows a chevron unless `end` is set. */
-export const Row = ({ title, hint, tone, start, end, onPress, disabled, ...props }) => {
+export const Row = ({ title, titleLines, hint, tone, start, end, onPress, disabled, ...props }) => {
   const Box = onPress ? Pressable : View;
   return (
     <Box
@@ -26,7 +26,7 @@ export const Row = ({ title, hint, tone, start, end, onPress, disabled, ...props
     >
       {start}
       <View className="flex-1">
-        <Text tone={tone} weight="medium">
+        <Text tone={tone} weight="medium" numberOfLines={titleLines}>
           {title}
         </Text>
         {Boolean(hint) && (

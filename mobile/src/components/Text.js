@@ -34,9 +34,10 @@ export const Text = ({ variant = "body", tone = "text", weight, className = "", 
   const isHeading = variant === "title" || variant === "hero";
   const look = `${VARIANTS[variant]} ${WEIGHTS[weight ?? (isHeading ? "bold" : "regular")]} ${TONES[tone]}`;
   return (
+    // Without min-w-0, a browser lets one long word push a row past the screen's edge.
     <NativeText
       role={isHeading ? "heading" : undefined}
-      className={`${look} ${className}`}
+      className={`min-w-0 ${look} ${className}`}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { isolate } from "./direction";
 import auth from "./en/auth";
 import campaigns from "./en/campaigns";
 import chat from "./en/chat";
@@ -41,8 +42,8 @@ i18n.init({
   resources: { en: { translation: en } },
   initAsync: false,
   showSupportNotice: false,
-  // React already keeps text as text.
-  interpolation: { escapeValue: false },
+  // In place of escaping HTML: React already keeps text as text.
+  interpolation: { escape: isolate },
 });
 
 /** `t("inbox.empty.waiting")`: the first part of a key names its file in `en/`. */

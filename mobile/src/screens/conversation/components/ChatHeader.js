@@ -8,6 +8,7 @@ import { Text } from "../../../components/Text";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useMembers } from "../../../hooks/useResource";
 import { t } from "../../../i18n";
+import { firstName } from "../../../i18n/format";
 import { ChatMenu } from "./ChatMenu";
 
 const useAssigneeWords = ({ assigneeId, channel }) => {
@@ -16,12 +17,26 @@ const useAssigneeWords = ({ assigneeId, channel }) => {
   if (!assigneeId) return t("conversation.unassigned");
   // "Hand over" already says whose it is, and the window's badge needs the room.
   if (assigneeId === memberId) return channel !== "whatsapp" && t("conversation.withMe");
-  return assignee && t("conversation.withTeammate", { name: assignee.displayName });
+  return assignee && t("conversation.withTeammate", { name: firstName(assignee.displayName) });
+};
+
+/** The business, and whose chat it is. A long business name gives way first. */
+const Place = ({ conversation }) => {
+  const { businessName } = useBusiness();
+  const assignee = useAssigneeWords(conversation);
+  const look = { variant: "caption", tone: "muted", numberOfLines: 1 };
+  return (
+    <View className="max-w-full flex-row gap-1">
+      <Text {...look} className="shrink">
+        {businessName}
+      </Text>
+      {assignee && <Text {...look} className="max-w-[60%]">{`· ${assignee}`}</Text>}
+    </View>
+  );
 };
 
 const Identity = ({ conversation, onPress }) => {
   const { contact, channel, status, snoozeUntil } = conversation;
-  const place = [useBusiness().businessName, useAssigneeWords(conversation)];
   return (
     <Pressable
       role="link"
@@ -35,9 +50,7 @@ const Identity = ({ conversation, onPress }) => {
           {contact.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-            {place.filter(Boolean).join(" · ")}
-          </Text>
+          <Place conversation={conversation} />
           <WindowBadge conversation={conversation} />
           {status === "closed" && <Badge label={t("conversation.closed")} />}
           {status === "snoozed" && <WakeBadge time={snoozeUntil} />}

@@ -5,6 +5,7 @@ import { Text } from "../../../components/Text";
 import { haptics } from "../../../device/haptics";
 import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
+import { leftToRight } from "../../../i18n/direction";
 import { firstName, formatWake } from "../../../i18n/format";
 import { Attachments } from "../attachments";
 import { useChat } from "../ChatContext";
@@ -17,8 +18,9 @@ const QuietLine = (props) => (
   <Text variant="caption" tone="muted" className="px-4 py-1 text-center" {...props} />
 );
 
-const Event = ({ message: { body, details } }) => {
-  const until = details.snoozeUntil;
+const Event = ({ message }) => {
+  const body = leftToRight(message.body);
+  const until = message.details.snoozeUntil;
   const when = useClock((now) => until && formatWake(until, now));
   return <QuietLine>{until ? t("conversation.eventUntil", { body, when }) : body}</QuietLine>;
 };

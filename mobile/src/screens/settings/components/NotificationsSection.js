@@ -16,6 +16,7 @@ const BusinessRow = ({ membership }) => {
         <Row
           start={<Avatar name={businessName} size={36} square />}
           title={businessName}
+          titleLines={2}
           hint={useNotificationState(membership).words}
           accessibilityHint={t("switcher.openNotifications")}
           onPress={() => navigation.navigate("NotificationSettings", { businessId })}

@@ -27,7 +27,7 @@ const Summary = ({ membership, active, urgent, onPress }) => {
       <Avatar name={businessName} size={44} square />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="message" weight="bold" className="shrink">
+          <Text variant="message" weight="bold" numberOfLines={3} className="shrink">
             {businessName}
           </Text>
           <Badge label={t(`common.roles.${role}`)} />
