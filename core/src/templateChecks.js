@@ -3,7 +3,7 @@ import { TEMPLATE_LIMITS, variablesIn } from "./templates.js";
 
 const withoutVariables = (text) => text.replace(/\{\{[1-9]\d*\}\}/g, " ");
 
-const numberingProblem = (text) => {
+export const numberingProblem = (text) => {
   if (/\{\{|\}\}/.test(withoutVariables(text))) return "Write variables as {{1}}, {{2}} and so on.";
   if (variablesIn(text).some((name, index) => Number(name) !== index + 1)) {
     return "Number the variables from {{1}}, with no gaps.";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import fc from "fast-check";
-import { templateBody } from "#core/schemas/templates";
+import { templateForm } from "#core/schemas/templates";
 import { variablesFor } from "#core/schemas/templateVariables";
 import { renderTemplate, slotsOf } from "#core/templates";
 import { definitionOf, templateSend } from "../../server/src/channels/whatsapp/templates.js";
@@ -32,7 +32,7 @@ describe("a template's rules", () => {
     [{ category: "authentication", options: { expiryMinutes: 91 } }, "options.expiryMinutes", /90/],
   ]) {
     it(`refuses ${JSON.stringify(fields).slice(0, 70)}`, () => {
-      const [issue] = templateBody.safeParse({ ...VALID, ...fields }).error.issues;
+      const [issue] = templateForm.safeParse({ ...VALID, ...fields }).error.issues;
       assert.equal(issue.path.join("."), path);
       assert.match(issue.message, words);
     });
@@ -45,7 +45,7 @@ describe("a template's rules", () => {
     let accepted = 0;
     const agrees = fc.property(text(2), text(7), text(1), value, (header, body, end, given) => {
       const fields = { ...VALID, header, body, ...link(`https://a.example/${end}`) };
-      const { data: template } = templateBody.safeParse(fields);
+      const { data: template } = templateForm.safeParse(fields);
       if (!template) return;
       accepted++;
       const shelf = new TemplateShelf();

@@ -125,6 +125,16 @@ it("takes null for what a thing does not have, and gives every field back", asyn
   assert.deepEqual(preview, { ...preview, ...cost });
 });
 
+it("keeps a draft that only Meta would refuse, and passes on Meta's reason", async () => {
+  const { ana } = await world.addTeam();
+  const fields = { name: "hello", category: "utility", language: "en", body: "Hello {{1}}" };
+  const { id } = await ana.api.post("/templates", fields);
+  const { status, body } = await ana.api.call("POST", `/templates/${id}/submit`);
+  assert.equal(status, 409);
+  assert.match(body.error.message, /start or end/);
+  assert.equal((await ana.api.get(`/templates/${id}`)).status, "draft");
+});
+
 it("refuses with the documented status, and never seems to save what it ignores", async () => {
   const { ana, ben, post } = await oneChat();
   world.clock.advance(DAY + HOUR);

@@ -42,27 +42,31 @@ const button = z.object({
   url: z.string().trim().superRefine(passing(checks.linkProblem)).pipe(webLink),
 });
 
-const written = z
-  .object({
-    ...identity,
-    category: z.enum(["marketing", "utility"]),
-    header: optionalLine(MOST.header, checks.headerProblem),
-    body: words(MOST.body, "Write the message.").superRefine(passing(checks.bodyProblem)),
-    footer: optionalLine(MOST.footer, checks.fixedTextProblem),
-    buttons: z.array(button).max(MOST.buttons, `Add at most ${MOST.buttons} buttons.`).default([]),
-    examples: templateVariables.optional(),
-  })
-  .superRefine(({ examples, ...template }, context) => {
-    for (const { path, message } of examples ? valueProblems(template, examples) : []) {
-      context.addIssue({ code: "custom", path: ["examples", ...path], message });
-    }
-  })
-  .transform(({ examples, ...template }) => ({
-    ...template,
-    options: {},
-    // Meta refuses a variable without a sample, so a caller who gives none gets neutral ones.
-    examples: variablesFrom(template, (slot) => valueIn(examples, slot) || `sample${slot.name}`),
-  }));
+const written = (bodyCheck) =>
+  z
+    .object({
+      ...identity,
+      category: z.enum(["marketing", "utility"]),
+      header: optionalLine(MOST.header, checks.headerProblem),
+      body: words(MOST.body, "Write the message.").superRefine(passing(bodyCheck)),
+      footer: optionalLine(MOST.footer, checks.fixedTextProblem),
+      buttons: z
+        .array(button)
+        .max(MOST.buttons, `Add at most ${MOST.buttons} buttons.`)
+        .default([]),
+      examples: templateVariables.optional(),
+    })
+    .superRefine(({ examples, ...template }, context) => {
+      for (const { path, message } of examples ? valueProblems(template, examples) : []) {
+        context.addIssue({ code: "custom", path: ["examples", ...path], message });
+      }
+    })
+    .transform(({ examples, ...template }) => ({
+      ...template,
+      options: {},
+      // Meta refuses a variable without a sample, so a caller who gives none gets neutral ones.
+      examples: variablesFrom(template, (slot) => valueIn(examples, slot) || `sample${slot.name}`),
+    }));
 
 const EXPIRY_PROBLEM = `Give a whole number from 1 to ${MOST.expiryMinutes}.`;
 
@@ -95,6 +99,13 @@ const authentication = z
     examples: { body: ["123456"] },
   }));
 
-export const templateBody = z.discriminatedUnion("category", [written, authentication], {
-  error: `Choose one of: ${TEMPLATE_CATEGORIES.join(", ")}.`,
-});
+const anyCategory = (bodyCheck) =>
+  z.discriminatedUnion("category", [written(bodyCheck), authentication], {
+    error: `Choose one of: ${TEMPLATE_CATEGORIES.join(", ")}.`,
+  });
+
+/** Where in the body a variable may stand is Meta's to decide, so the server lets Meta answer. */
+export const templateBody = anyCategory(checks.numberingProblem);
+
+/** The editor also warns of that, before anything is submitted. */
+export const templateForm = anyCategory(checks.bodyProblem);

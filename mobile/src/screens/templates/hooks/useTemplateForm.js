@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import { templateBody } from "#core/schemas/templates";
+import { templateForm } from "#core/schemas/templates";
 import { authenticationContent } from "#core/templates";
 
-const resolver = zodResolver(templateBody);
+const resolver = zodResolver(templateForm);
 
 const valuesOf = ({ header, footer, buttons = [], examples, options, ...template } = {}) => ({
   name: template.name ?? "",
