@@ -139,6 +139,7 @@ describe("acting on a chat", { skip }, () => {
     await page.getByRole("dialog").getByRole("button", { name: "Ben Okafor" }).click();
     await page.getByText("Ana Martins assigned this chat to Ben Okafor").waitFor();
     await button(page, "Close").click();
+    await page.getByText("Closed Yuki Mori").waitFor();
     await button(page, "Undo").click();
     await page.getByText("Ana Martins undid that").waitFor();
     assert.deepEqual(await idsIn(ben, "mine"), [chat.id]);
@@ -184,7 +185,7 @@ describe("acting on a chat", { skip }, () => {
     const { open, ana, ben, chat } = await startChat(stage);
     const page = await open(ana);
     const bensFirst = (route) => ben.act(chat, "take-over").then(() => route.continue());
-    await page.route("**/take-over", bensFirst, { times: 1 });
+    await page.route("**/conversations/bulk", bensFirst, { times: 1 });
     await button(page, "Take over").click();
     await page.getByText("Ben Okafor has just taken this chat.").waitFor();
     await button(page, "Take over anyway").click();

@@ -1,18 +1,11 @@
-// Actions on the chats of a list. Each gives one `{ id, conversation }` or `{ id, error }` a chat.
+// Actions on chats. Each gives one `{ id, conversation }` or `{ id, error }` a chat.
 import { Refusal } from "#core/refusal";
 import * as rules from "#core/transitions";
 import { serverNow } from "../serverClock";
 import { guessAt } from "./cache";
 
-const RULES = {
-  takeOver: rules.takeOver,
-  assign: rules.assign,
-  snooze: rules.snooze,
-  close: rules.close,
-  reopen: rules.reopen,
-  read: rules.read,
-  markUnread: rules.markUnread,
-};
+const { takeOver, assign, handOver, snooze, close, reopen, read, markUnread } = rules;
+const RULES = { takeOver, assign, handOver, snooze, close, reopen, read, markUnread };
 
 /** Where a rule refuses, the chat stays as it is until the server has said why. */
 const leniently = (rule, facts) => (chat) => {
@@ -31,10 +24,13 @@ const optimistically = async (queryClient, chats, change, call) => {
   return outcomes;
 };
 
-const whatWasSeen = ({ id, assigneeId, lastMessage }) => ({
+const whatWasSeen = (
+  { id, assigneeId, lastMessage },
+  lastSeenMessageId = lastMessage?.id ?? null,
+) => ({
   id,
   expectedAssigneeId: assigneeId,
-  lastSeenMessageId: lastMessage?.id ?? null,
+  lastSeenMessageId,
 });
 
 const withRefusal = ({ error, ...outcome }) =>
@@ -42,11 +38,19 @@ const withRefusal = ({ error, ...outcome }) =>
     ? { ...outcome, error: new Refusal(409, error.code, error.message, error.details) }
     : outcome;
 
-/** `chats` are the rows as the person saw them, so that an action on an outdated one is refused. */
-export const actOnChats = (queryClient, { api, memberId, role }, action, chats, fields) => {
+/**
+ * `chats` are as the person saw them, so that an action on an outdated one is refused. A row shows
+ * its last message; a thread says how far it was read, as `lastSeenMessageId` among its fields.
+ */
+export const actOnChats = (queryClient, { api, memberId, role }, action, chats, given = {}) => {
+  const { lastSeenMessageId, ...fields } = given;
   const facts = { ...fields, actorId: memberId, actor: { id: memberId, role }, now: serverNow() };
   return optimistically(queryClient, chats, leniently(RULES[action], facts), async () => {
-    const body = { action, items: chats.map(whatWasSeen), ...fields };
+    const body = {
+      action,
+      items: chats.map((chat) => whatWasSeen(chat, lastSeenMessageId)),
+      ...fields,
+    };
     return (await api.post("/conversations/bulk", body)).items.map(withRefusal);
   });
 };

@@ -12,8 +12,6 @@ export default {
     close: "Close",
     reopen: "Reopen",
   },
-  done: { takenOver: "This chat is yours", snoozed: "Chat snoozed", closed: "Chat closed" },
-  takeOverAnyway: "Take over anyway",
   assign: { title: "Assign to" },
   snooze: { title: "Snooze this chat" },
   handOver: {

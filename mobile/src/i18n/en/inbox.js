@@ -61,6 +61,7 @@ export default {
   done: {
     takeOver_one: "Took over {{name}}",
     takeOver_other: "Took over {{count}} chats",
+    handOver: "Handed over {{name}}",
     assign_one: "Assigned {{name}}",
     assign_other: "Assigned {{count}} chats",
     unassign_one: "Unassigned {{name}}",

@@ -21,7 +21,7 @@ const Assign = ({ conversation, act, disabled }) => (
   <AssignChoices
     conversations={[conversation]}
     disabled={disabled}
-    onPick={(assigneeId) => act({ path: "assign", assigneeId })}
+    onPick={(assigneeId) => act("assign", { assigneeId })}
   />
 );
 
@@ -29,7 +29,7 @@ const Snooze = ({ conversation, act, disabled }) => (
   <SnoozeChoices
     conversations={[conversation]}
     disabled={disabled}
-    onPick={(snoozeUntil) => act({ path: "snooze", snoozeUntil })}
+    onPick={(snoozeUntil) => act("snooze", { snoozeUntil })}
   />
 );
 
@@ -42,17 +42,21 @@ export const ActionBar = ({ conversation, reading }) => {
   const { memberId, role } = useBusiness();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const { act, isPending } = useChatAction(conversation, reading, closeSheet);
+  const { act, isPending } = useChatAction(conversation, reading);
+  const actFromSheet = (action, fields) => {
+    closeSheet();
+    return act(action, fields);
+  };
   // Before the thread has loaded, nothing has been seen to act on.
   const disabled =
     !useOnline() || isPending || (!reading.lastSeenMessageId && Boolean(conversation.lastMessage));
   const SheetBody = SHEETS[sheet];
   const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
-  const chip = (name, icon, path) => ({
+  const chip = (name, icon) => ({
     icon: roomy && icon,
     label: t(`conversation.actions.${name}`),
     disabled,
-    onPress: () => (path ? act({ path }) : setSheet(name)),
+    onPress: () => (SHEETS[name] ? setSheet(name) : act(name)),
   });
 
   return (
@@ -60,20 +64,20 @@ export const ActionBar = ({ conversation, reading }) => {
       {conversation.assigneeId === memberId ? (
         <Chip {...chip("handOver", Forward)} />
       ) : (
-        <Chip selected {...chip("takeOver", Hand, "take-over")} />
+        <Chip selected {...chip("takeOver", Hand)} />
       )}
       {conversation.status === "open" ? (
         <Chip {...chip("snooze", AlarmClock)} />
       ) : (
-        <Chip {...chip("reopen", RotateCcw, "reopen")} />
+        <Chip {...chip("reopen", RotateCcw)} />
       )}
-      {conversation.status !== "closed" && <Chip {...chip("close", Check, "close")} />}
+      {conversation.status !== "closed" && <Chip {...chip("close", Check)} />}
       {mayAssign(conversation, { id: memberId, role }) && (
         <Chip {...chip("assign")} icon={UserPlus} iconOnly />
       )}
       {SheetBody && (
         <Sheet open title={t(`conversation.${sheet}.title`)} onClose={closeSheet}>
-          <SheetBody conversation={conversation} act={act} disabled={disabled} />
+          <SheetBody conversation={conversation} act={actFromSheet} disabled={disabled} />
         </Sheet>
       )}
     </ChipRow>

@@ -1,32 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import MessageSquareDot from "lucide-react-native/icons/message-square-dot";
 import Ticket from "lucide-react-native/icons/ticket";
 import User from "lucide-react-native/icons/user";
 import { useState } from "react";
-import { putConversation } from "../../../api/inbox/cache";
 import { IconButton } from "../../../components/Button";
+import { performAction } from "../../../components/chatActions";
 import { MenuSheet } from "../../../components/MenuSheet";
 import { OpenTicketSheet } from "../../../components/OpenTicketSheet";
-import { showError } from "../../../components/toast";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
 
 export const ChatMenu = ({ conversation, back, onContact }) => {
-  const { api } = useBusiness();
+  const business = useBusiness();
   const [navigation, queryClient, online] = [useNavigation(), useQueryClient(), useOnline()];
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const { mutate: markUnread } = useMutation({
-    mutationFn: () => api.post(`/conversations/${conversation.id}/unread`, {}),
-    onSuccess: (unread) => {
-      putConversation(queryClient, unread);
-      if (back) navigation.goBack();
-    },
-    onError: (error) => showError(error),
-  });
+  const markUnread = () => {
+    performAction(queryClient, business, "markUnread", [conversation]);
+    if (back) navigation.goBack();
+  };
   const choices = [
     { title: t("conversation.menu.contact"), icon: User, onPress: onContact },
     {

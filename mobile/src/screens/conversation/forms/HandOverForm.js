@@ -50,9 +50,7 @@ const Form = ({ conversationId, teammates, act, disabled }) => {
       <Button
         label={t("conversation.actions.handOver")}
         disabled={disabled}
-        onPress={handleSubmit((fields) =>
-          act({ path: "hand-over", ...fields, onDone: () => setDraft("") }),
-        )}
+        onPress={handleSubmit(async (fields) => (await act("handOver", fields)) && setDraft(""))}
       />
     </>
   );
