@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Provider } from "react-redux";
 import { currentAccount } from "../api/currentAccount";
+import { useRefusedSendToasts } from "../components/useRefusedSendToasts";
 import { AccountContext } from "../hooks/useAccount";
 import { useMemberships } from "../hooks/useMemberships";
 import { ForgotPasswordScreen } from "../screens/auth/ForgotPasswordScreen";
@@ -19,14 +20,16 @@ const NoBusinessStack = stackOf({ NoBusiness: NoBusinessScreen });
 
 const hasAny = (memberships) => memberships.length > 0;
 
-const Workplace = () =>
-  useMemberships(hasAny).data ? (
+const Workplace = () => {
+  useRefusedSendToasts();
+  return useMemberships(hasAny).data ? (
     <BusinessStack />
   ) : (
     <Container>
       <NoBusinessStack />
     </Container>
   );
+};
 
 const SignedIn = () => {
   const [account, setAccount] = useState(null);

@@ -7,6 +7,9 @@ import { describeError, Unreachable } from "../errors";
 import { LIVE } from "../live";
 import { deliver } from "./deliver";
 
+/** A local event on the account's `live`, with the send that now awaits its author. */
+export const SEND_REFUSED = "outbox:refused";
+
 const FIRST_RETRY_MS = SECOND;
 const LONGEST_RETRY_MS = 30 * SECOND;
 
@@ -41,6 +44,8 @@ export const runOutbox = (account) => {
       if (mayPassLater(error)) return false;
       const refusal = { code: error.code, reason: describeError(error) };
       store.dispatch(sendRefused({ clientId, refusal }));
+      // A chat that is gone cannot be opened. Its removal drops the send, or moves it.
+      if (error.code !== "not_found") live.deliver(SEND_REFUSED, send);
     }
     // The next tab in line must find it done.
     await persistor.flush();
