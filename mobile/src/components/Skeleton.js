@@ -6,7 +6,7 @@ import { useColors } from "../theme";
 
 const Shimmer = createShimmerPlaceholder(LinearGradient);
 
-export const Bone = ({ width, height = 12, radius = 6 }) => {
+const Bone = ({ width, height = 12, radius = 6 }) => {
   const { divider, border } = useColors();
   return (
     <Shimmer

@@ -5,7 +5,7 @@ import { id, instant } from "#core/schemas/common";
 export const encodeCursor = (position) =>
   Buffer.from(JSON.stringify(position)).toString("base64url");
 
-export const timeAndId = z.tuple([instant, id]);
+const timeAndId = z.tuple([instant, id]);
 
 export const decodeCursor = (cursor, schema = timeAndId) => {
   if (!cursor) return null;

@@ -10,7 +10,7 @@ const MIME_TYPE = /^[\w.+-]{1,60}\/[\w.+-]{1,100}/;
 const UNCLAIMED_FILE_MS = 30 * DAY;
 
 /** A file as a message's `attachments` holds it. */
-export const toAttachment = ({ id, businessId, name, mime, size }) => ({
+const toAttachment = ({ id, businessId, name, mime, size }) => ({
   id,
   url: `/api/v1/businesses/${businessId}/files/${id}`,
   name,

@@ -4,7 +4,7 @@ import { failureFrom, unconfirmed, unreachable } from "./failures.js";
 import { streamedForm } from "./multipart.js";
 
 const TIMEOUT_MS = 20 * SECOND;
-export const TRANSFER_TIMEOUT_MS = 5 * MINUTE;
+const TRANSFER_TIMEOUT_MS = 5 * MINUTE;
 // After any other failure the request may have arrived, and the platform has no idempotency key.
 const NEVER_CONNECTED = [
   "ECONNREFUSED",

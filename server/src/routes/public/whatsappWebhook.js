@@ -1,8 +1,7 @@
+import { LIMITS } from "#core/limits";
 import { sameSecret } from "../../platform/secrets.js";
 import { verifyTokenOf, WEBHOOK_PATH } from "../../services/whatsappSetup.js";
 import { receiveWebhook } from "../../services/whatsappWebhook.js";
-
-const LARGEST_BODY_BYTES = 3 * 1024 * 1024;
 
 const refuse = (reply, status, code, message) =>
   reply.code(status).send({ error: { code, message } });
@@ -24,7 +23,7 @@ export default (http, app) => {
     WEBHOOK_PATH,
     {
       helmet: false,
-      bodyLimit: LARGEST_BODY_BYTES,
+      bodyLimit: LIMITS.webhookBytes,
       schema: { summary: "WhatsApp's messages and statuses" },
     },
     async ({ body = "", headers }, reply) => {
