@@ -24,7 +24,7 @@ export default {
     oneHour: "1 h",
     fourHours: "4 h",
     tomorrow: "Until tomorrow 9:00",
-    custom: "Until…",
+    custom: "Custom",
     resume: "Resume now",
     until: "Pause until",
     past: "Pick a time in the future.",

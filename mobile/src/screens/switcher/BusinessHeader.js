@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useCallback, useState } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { useWaited } from "../../components/ChatBadges";
 import { Icon } from "../../components/Icon";
@@ -8,14 +8,12 @@ import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { useBusiness } from "../../hooks/useBusiness";
 import { useMemberships } from "../../hooks/useMemberships";
+import { useRoomy } from "../../hooks/useWide";
 import { t } from "../../i18n";
 import { formatSpan } from "../../i18n/format";
 import { BusinessList } from "./components/BusinessList";
 import { OthersButton } from "./components/OthersButton";
 import { useNextWindows } from "./hooks/useNextWindows";
-
-// On a narrower phone the name needs the avatar's room.
-const ROOMY_WIDTH = 375;
 
 const Status = ({ membership }) => {
   const waited = useWaited(membership?.oldestWaitingSince);
@@ -40,7 +38,7 @@ export const BusinessHeader = ({ end }) => {
   const [switching, setSwitching] = useState(false);
   const open = () => setSwitching(true);
   const close = useCallback(() => setSwitching(false), []);
-  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const roomy = useRoomy();
   const others = memberships.filter((each) => each.businessId !== businessId);
 
   return (

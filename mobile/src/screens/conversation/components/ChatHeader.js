@@ -7,6 +7,7 @@ import { BackButton } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useMembers } from "../../../hooks/useResource";
+import { useRoomy } from "../../../hooks/useWide";
 import { t } from "../../../i18n";
 import { firstName } from "../../../i18n/format";
 import { ChatMenu } from "./ChatMenu";
@@ -37,15 +38,16 @@ const Place = ({ conversation }) => {
 
 const Identity = ({ conversation, onPress }) => {
   const { contact, channel, status, snoozeUntil } = conversation;
+  const roomy = useRoomy();
   return (
     <Pressable
       role="link"
       accessibilityHint={t("conversation.menu.contact")}
       onPress={onPress}
-      className="flex-1 flex-row items-center gap-1 active:opacity-70"
+      className="flex-1 flex-row items-center gap-3 active:opacity-70"
     >
-      <Avatar name={contact.name} channel={channel} size={42} />
-      <View className="ml-2 flex-1 py-1.5">
+      {roomy && <Avatar name={contact.name} channel={channel} size={42} />}
+      <View className="flex-1 py-1.5">
         <Text role="heading" variant="message" weight="bold" numberOfLines={1}>
           {contact.name}
         </Text>

@@ -26,7 +26,8 @@ export const useTemplateActions = (templateId) => {
   useEffect(() => {
     if (!isDone) return;
     if (ANNOUNCEMENTS[action]) showToast(t(ANNOUNCEMENTS[action]));
-    navigation.goBack();
+    // Opened by a link, the editor has Campaigns beneath it.
+    navigation.popTo("ManageHome", { section: "templates" }, { merge: true });
   }, [isDone, action, navigation]);
 
   return {
