@@ -8,7 +8,7 @@ import { ListSkeleton } from "./Skeleton";
 /** A query's items with every state of a list: loading, failed, empty, paging and refreshing. */
 export const QueryList = ({ query, renderRow, empty, ...list }) => {
   const [pulled, setPulled] = useState(false);
-  const { accentText } = useColors();
+  const { accentText, surface } = useColors();
   const refresh = () => {
     setPulled(true);
     query.refetch().finally(() => setPulled(false));
@@ -24,7 +24,13 @@ export const QueryList = ({ query, renderRow, empty, ...list }) => {
           keyboardShouldPersistTaps="handled"
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
           refreshControl={
-            <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={accentText} />
+            <RefreshControl
+              refreshing={pulled}
+              onRefresh={refresh}
+              tintColor={accentText}
+              colors={[accentText]}
+              progressBackgroundColor={surface}
+            />
           }
           ListEmptyComponent={empty}
           ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rows={1} /> : null}

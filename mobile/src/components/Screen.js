@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFieldInSight } from "../device/useFieldInSight";
 import { useBusiness } from "../hooks/useBusiness";
 import { t } from "../i18n";
 import { IconButton } from "./Button";
@@ -66,7 +67,11 @@ export const Screen = ({ children, full, ...header }) => {
 
 /** The scrolling body of a form or settings page. */
 export const ScrollBody = ({ children }) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={{ flexGrow: 1 }}
+    {...useFieldInSight()}
+  >
     <View
       className="grow gap-4 px-4 pt-1"
       style={{ paddingBottom: useSafeAreaInsets().bottom + 24 }}

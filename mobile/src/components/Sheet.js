@@ -4,6 +4,7 @@ import { createContext, useCallback, useContext, useEffect, useRef } from "react
 import { Keyboard, Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { onBackPress } from "../device/backPress";
+import { useFieldInSight } from "../device/useFieldInSight";
 import { BusinessContext } from "../hooks/useBusiness";
 import { t } from "../i18n";
 import { useColors } from "../theme";
@@ -28,6 +29,7 @@ const PresentedSheet = ({ title, onClose, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { sheet } = useColors();
+  const fieldInSight = useFieldInSight();
   // A sheet is drawn at the root, outside the screen's contexts.
   const [business, navigation] = [useContext(BusinessContext), useContext(NavigationContext)];
 
@@ -70,7 +72,11 @@ const PresentedSheet = ({ title, onClose, children }) => {
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={{ backgroundColor: sheet }}>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ backgroundColor: sheet }}
+        {...fieldInSight}
+      >
         <View
           role="dialog"
           aria-modal

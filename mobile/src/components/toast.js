@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { describeError } from "../api/errors";
 import { haptics } from "../device/haptics";
+import { useKeyboardHeight } from "../device/useKeyboardHeight";
 import { Text } from "./Text";
 
 const ABOVE_TAB_BAR = 84;
@@ -53,6 +54,8 @@ export const ToastHost = () => (
   <Toast
     config={LOOKS}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
+    // The library avoids only iOS's keyboard, and would then cover the composer.
+    avoidKeyboard={false}
+    bottomOffset={useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
   />
 );

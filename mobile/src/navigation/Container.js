@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
+import { Keyboard } from "react-native";
 import { t } from "../i18n";
 import { useTheme } from "../theme";
 
@@ -25,7 +26,13 @@ export const Container = ({ children, ...props }) => {
   );
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} {...props}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      // Otherwise the keyboard can stay up over the next screen, for a field of the last.
+      onStateChange={Keyboard.dismiss}
+      {...props}
+    >
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
     </NavigationContainer>
   );

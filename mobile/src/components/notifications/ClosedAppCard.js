@@ -1,5 +1,6 @@
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { openUrl } from "../../device/openUrl";
 import { openBatterySettings } from "../../device/push/android";
 import { useAccount } from "../../hooks/useAccount";
 import { t } from "../../i18n";
@@ -38,7 +39,7 @@ const OnlyWhileRunning = () => {
         role="link"
         tone="accentText"
         title={t("notifications.device.openWebApp")}
-        onPress={() => Linking.openURL(serverUrl)}
+        onPress={() => openUrl(serverUrl)}
       />
     </Card>
   );

@@ -10,6 +10,7 @@ export default {
   server: "Server address",
   changeServer: "Server: {{host}}",
   serverInvalid: "Enter an address such as https://inbox.example.com.",
+  serverNotSecure: "The phone app connects only to an address that starts with https://.",
   noBusiness: "No business linked to this account",
   noBusinessHint: "Ask whoever runs your Team Inbox to add {{email}} to a business.",
   checkAgain: "Check again",

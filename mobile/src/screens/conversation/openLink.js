@@ -1,13 +1,12 @@
-import { Linking } from "react-native";
 import { showError } from "../../components/toast";
+import { openUrl } from "../../device/openUrl";
 
 export const isWebLink = (url) => /^https?:\/\//i.test(url ?? "");
 
 /** Addresses come from customers too, so only web pages, mail and calls open. */
 export const canOpen = (url) => isWebLink(url) || /^(mailto|tel):/i.test(url ?? "");
 
-export const openLink = (url) =>
-  canOpen(url) && Linking.openURL(url).catch((error) => showError(error));
+export const openLink = (url) => canOpen(url) && openUrl(url).catch((error) => showError(error));
 
 // Encoded, so that an address cannot add recipients or a body of its own.
 export const mailLink = (address) =>

@@ -13,14 +13,23 @@ import { useFileUri } from "./useFile";
 const FILL = { width: "100%", height: "100%" };
 
 const FullView = ({ file, uri, onClose }) => {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { variables } = useTheme();
   const name = nameOf(file);
   return (
-    <Modal aria-label={name} animationType="fade" statusBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={name}
+      animationType="fade"
+      statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
       {/* A browser draws a modal outside the view that holds the theme. */}
       <View style={[variables, { flex: 1 }]}>
-        <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <View
+          className="flex-1 bg-page"
+          style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+        >
           <View className="flex-row items-center gap-1 p-2">
             <IconButton label={t("common.close")} icon={X} onPress={onClose} />
             <Text weight="semibold" numberOfLines={1} className="flex-1">

@@ -18,8 +18,9 @@ import { Message } from "../messages/Message";
 // Within this of the newest message, the reader is still following the chat.
 const END_ZONE = 60;
 
+// The composer could not follow iOS's "interactive" keyboard, which reports only where it ends.
 // In a browser, "on-drag" would also close the keyboard whenever the list moves by itself.
-const KEYBOARD_DISMISS = Platform.select({ ios: "interactive", android: "on-drag" });
+const KEYBOARD_DISMISS = Platform.select({ native: "on-drag" });
 
 const keyOf = ({ clientId, id }) => clientId ?? id;
 

@@ -14,12 +14,12 @@ import { Chip, ChipRow } from "../../../components/Chip";
 import { Icon } from "../../../components/Icon";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
+import { useKeyboardHeight } from "../../../device/useKeyboardHeight";
 import { t } from "../../../i18n";
 import { AttachButton, AttachmentTray } from "../attachments";
 import { useChat } from "../ChatContext";
 import { LinkButtonForm } from "../forms/lazy";
 import { useComposer } from "../hooks/useComposer";
-import { useKeyboardShown } from "../hooks/useKeyboardShown";
 import { useSuggestions } from "../hooks/useSuggestions";
 import { TemplatePicker } from "../templates/TemplatePicker";
 import { ComposerInput } from "./ComposerInput";
@@ -92,7 +92,7 @@ export const Composer = (props) => {
   const { setDirection } = useChat();
   const [sheet, setSheet] = useState(null);
   const input = useRef(null);
-  const [insets, keyboardShown] = [useSafeAreaInsets(), useKeyboardShown()];
+  const [insets, keyboardShown] = [useSafeAreaInsets(), useKeyboardHeight() > 0];
   const Obstacle = OBSTACLES[composer.obstacle];
 
   const closeSheet = () => setSheet(null);
