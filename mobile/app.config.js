@@ -14,17 +14,29 @@ module.exports = {
     infoPlist: {
       NSCameraUsageDescription: "Take a photo to send to a customer.",
       NSPhotoLibraryUsageDescription: "Choose a photo to send to a customer.",
+      // For the share sheet's "Save Image".
+      NSPhotoLibraryAddUsageDescription: "Save a photo from a chat.",
+      NSLocalNetworkUsageDescription: "Reach your Team Inbox server when it is on this network.",
     },
   },
   android: {
     package: "org.teaminbox.app",
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PALETTES.dark.page },
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: PALETTES.dark.sheet,
+    },
     // The cache holds customers' messages.
     allowBackup: false,
+    // Libraries ask for these, for features that the app does not use.
     blockedPermissions: [
       "SYSTEM_ALERT_WINDOW",
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",
+      "ACCESS_WIFI_STATE",
+      "ACCESS_NOTIFICATION_POLICY",
+      "RECEIVE_BOOT_COMPLETED",
+      "SCHEDULE_EXACT_ALARM",
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
@@ -40,7 +52,8 @@ module.exports = {
       },
     ],
     "@react-native-community/datetimepicker",
-    "@sentry/react-native/expo",
+    // It uploads source maps, and without a token would fail every release build.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     "./plugins/notifications",
     [
       "expo-build-properties",
