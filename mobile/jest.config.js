@@ -9,8 +9,12 @@ const UNCOMPILED = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/**/*.test.js"],
-  setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/phone.js"],
-  setupFilesAfterEnv: ["./test/support/timers.js"],
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "./test/support/phone.js",
+    "./test/support/hermes.js",
+  ],
+  setupFilesAfterEnv: ["./test/support/timers.js", "./test/support/styles.js"],
   resolver: "./test/support/resolver.js",
   moduleNameMapper: {
     "^#core/(.*)$": "<rootDir>/../core/src/$1.js",
@@ -27,4 +31,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 240_000 };
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  globalSetup: "./test/support/compileStyles.js",
+  testTimeout: 240_000,
+};

@@ -40,8 +40,6 @@ jest.mock("expo-image-manipulator", () => ({
 
 const server = withServer();
 
-afterAll(async () => (await currentAccount())?.close());
-
 const storedKeys = async (pattern) =>
   (await AsyncStorage.getAllKeys()).filter((key) => pattern.test(key));
 

@@ -1,5 +1,6 @@
 import { fork } from "node:child_process";
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { currentAccount } from "../../src/api/currentAccount";
 import App from "../../src/App";
 import { serverChosen } from "../../src/store/account";
 import { deviceStore, deviceStoreReady } from "../../src/store/deviceStore";
@@ -28,7 +29,11 @@ export const withServer = () => {
     server.url = (await new Promise((resolve) => child.once("message", resolve))).url;
     child.on("message", (answer) => answers.get(answer.id)(answer));
   });
-  afterAll(() => new Promise((resolve) => child.once("exit", resolve).disconnect()));
+  afterAll(async () => {
+    // An open account would go on redialling its socket, and so keep Jest's worker alive.
+    await (await currentAccount())?.close();
+    await new Promise((resolve) => child.once("exit", resolve).disconnect());
+  });
   return server;
 };
 

@@ -34,3 +34,5 @@ jest.mock("react-native-image-picker", () => ({
   launchCamera: jest.fn(),
 }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+// A phone numbers its views, and a sheet warns when its scroll view has no number.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
