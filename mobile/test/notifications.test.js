@@ -76,7 +76,7 @@ describe("through the local gateway", () => {
     await start(mockGateway);
     const bodies = async () => (await mockGateway.shown()).map(({ body }) => body);
     await writeToLuna("In front");
-    await screen.findByRole("button", { name: /Luna Dental\s*In front$/ });
+    await screen.findByRole("button", { name: "In front" });
     expect(await bodies()).toEqual([]);
 
     AppState.currentState = "background";
