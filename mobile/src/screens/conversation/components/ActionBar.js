@@ -5,7 +5,6 @@ import Hand from "lucide-react-native/icons/hand";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { mayAssign } from "#core/transitions";
 import { AssignChoices } from "../../../components/AssignChoices";
 import { Chip, ChipRow } from "../../../components/Chip";
@@ -13,6 +12,7 @@ import { Sheet } from "../../../components/Sheet";
 import { SnoozeChoices } from "../../../components/SnoozeChoices";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
+import { useRoomy } from "../../../hooks/useWide";
 import { t } from "../../../i18n";
 import { HandOverForm } from "../forms/lazy";
 import { useChatAction } from "../hooks/useChatAction";
@@ -33,9 +33,6 @@ const Snooze = ({ conversation, act, disabled }) => (
   />
 );
 
-// Narrower than this, the chips fit on one line only without their icons.
-const ROOM_FOR_ICONS = 384;
-
 const SHEETS = { assign: Assign, handOver: HandOverForm, snooze: Snooze };
 
 export const ActionBar = ({ conversation, reading }) => {
@@ -51,7 +48,7 @@ export const ActionBar = ({ conversation, reading }) => {
   const disabled =
     !useOnline() || isPending || (!reading.lastSeenMessageId && Boolean(conversation.lastMessage));
   const SheetBody = SHEETS[sheet];
-  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  const roomy = useRoomy();
   const chip = (name, icon) => ({
     icon: roomy && icon,
     label: t(`conversation.actions.${name}`),

@@ -31,7 +31,7 @@ const Place = ({ conversation }) => {
       <Text {...look} className="shrink">
         {businessName}
       </Text>
-      {assignee && <Text {...look} className="max-w-[60%]">{`· ${assignee}`}</Text>}
+      {assignee && <Text {...look} className="max-w-[130px] shrink-0">{`· ${assignee}`}</Text>}
     </View>
   );
 };

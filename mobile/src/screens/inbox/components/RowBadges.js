@@ -8,11 +8,14 @@ import { WaitBadge, WakeBadge, WindowBadge } from "../../../components/ChatBadge
 import { useBusiness } from "../../../hooks/useBusiness";
 import { t } from "../../../i18n";
 
+/** The page's path, or for a home page the site. */
+const pageName = ({ pathname, host }) => (pathname === "/" ? host : pathname);
+
 const PageBadge = ({ url, left }) => (
   <Badge
     icon={left ? EyeOff : Eye}
     tone={left ? "muted" : "accentText"}
-    label={new URL(url).pathname}
+    label={pageName(new URL(url))}
   />
 );
 
