@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { brotliCompressSync, gzipSync } from "node:zlib";
 import { EXPO_SETTINGS, filesIn, fromRoot, run, whenStale } from "./run.js";
 
 const SOURCES = [
@@ -23,8 +23,7 @@ const BUILD_SETTING = /^(EXPO_PUBLIC_|SENTRY_DSN$)/;
 
 const precompress = (file) => {
   const bytes = fs.readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  fs.writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+  fs.writeFileSync(`${file}.br`, brotliCompressSync(bytes));
   fs.writeFileSync(`${file}.gz`, gzipSync(bytes));
 };
 

@@ -1,12 +1,11 @@
-import { lazy, Suspense, useState } from "react";
+import { Suspense, useState } from "react";
 import { t } from "../i18n";
+import { lazyComponent } from "../later";
 import { Sheet } from "./Sheet";
 import { ListSkeleton } from "./Skeleton";
 
 // The form brings zod, which the first download does without.
-const OpenTicketForm = lazy(async () => ({
-  default: (await import("./OpenTicketForm")).OpenTicketForm,
-}));
+const OpenTicketForm = lazyComponent("ticketForm", "OpenTicketForm");
 
 /** While this stays mounted, a sheet that is swiped away keeps what was typed in it. */
 export const OpenTicketSheet = ({ open, conversation, onClose }) => {

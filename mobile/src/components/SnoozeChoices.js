@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { outlastsWindow, snoozeChoices } from "#core/snoozeChoices";
@@ -8,7 +7,7 @@ import { serverNow } from "../api/serverClock";
 import { useBusiness } from "../hooks/useBusiness";
 import { useClock } from "../hooks/useClock";
 import { t } from "../i18n";
-import { placeOf } from "../i18n/format";
+import { formatInZone, placeOf } from "../i18n/format";
 import { Button } from "./Button";
 import { Card, Row } from "./Card";
 import { DateTimeField } from "./DateTimeField";
@@ -22,7 +21,7 @@ const say = (key, values) => t(`chat.snooze.${key}`, values);
 
 /** The business's time, and beside it the phone's where that differs. */
 const inBothZones = (time, timeZone) => {
-  const there = formatInTimeZone(time, timeZone, DAY_AND_TIME);
+  const there = formatInZone(time, timeZone, DAY_AND_TIME);
   const here = format(time, DAY_AND_TIME);
   return there === here ? here : say("bothZones", { there, place: placeOf(timeZone), here });
 };

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { DAY, HOUR, MINUTE } from "#core/time";
 import { t } from "./index";
 
@@ -9,6 +10,10 @@ export const formatSpan = (ms) => {
   if (ms >= HOUR) return t("common.span.hours", { amount: Math.floor(ms / HOUR) });
   return t("common.span.minutes", { amount: Math.max(0, Math.floor(ms / MINUTE)) });
 };
+
+// date-fns-tz's own `formatInTimeZone` brings all of date-fns into the bundle.
+export const formatInZone = (time, timeZone, pattern) =>
+  format(toZonedTime(time, timeZone), pattern);
 
 export const formatClock = (time) => format(time, "HH:mm");
 

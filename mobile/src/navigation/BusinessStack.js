@@ -17,9 +17,8 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
-const notifications = () => import("../screens/notifications");
-const NotificationSettings = lazyScreen(notifications, "NotificationSettingsScreen");
-const NotificationDecisions = lazyScreen(notifications, "DecisionsScreen");
+const NotificationSettings = lazyScreen("notifications", "NotificationSettingsScreen");
+const NotificationDecisions = lazyScreen("notifications", "DecisionsScreen");
 
 const inItsBusiness = ({ route, children }) => (
   <CrashBoundary onBack={() => openPlace({ businessId: route.params.businessId })}>

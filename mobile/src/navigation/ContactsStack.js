@@ -1,14 +1,12 @@
 import { lazyScreen } from "./lazyScreen";
 import { stackOf } from "./stacks";
 
-const screens = () => import("../screens/contacts");
-
 export const ContactsStack = stackOf({
-  ContactList: lazyScreen(screens, "ContactsScreen"),
-  AddContact: lazyScreen(screens, "AddContactScreen"),
+  ContactList: lazyScreen("contacts", "ContactsScreen"),
+  AddContact: lazyScreen("contacts", "AddContactScreen"),
 });
 
-export const ContactDetailScreen = lazyScreen(screens, "ContactDetailScreen");
+export const ContactDetailScreen = lazyScreen("contacts", "ContactDetailScreen");
 
 export const contactsLinks = {
   path: "contacts",

@@ -3,12 +3,10 @@ import { AdminsOnlyScreen } from "../screens/manage/AdminsOnlyScreen";
 import { lazyScreen } from "./lazyScreen";
 import { stackOf } from "./stacks";
 
-const screens = () => import("./manageScreens");
-
 const AdminStack = stackOf({
-  ManageHome: lazyScreen(screens, "ManageHome"),
-  CampaignComposer: lazyScreen(screens, "CampaignComposerScreen"),
-  TemplateEditor: lazyScreen(screens, "TemplateEditorScreen"),
+  ManageHome: lazyScreen("manage", "ManageHome"),
+  CampaignComposer: lazyScreen("manage", "CampaignComposerScreen"),
+  TemplateEditor: lazyScreen("manage", "TemplateEditorScreen"),
 });
 
 /** An agent has no such tab, but may follow a link here, or lose the admin role while here. */

@@ -1,12 +1,10 @@
 import { lazyScreen } from "./lazyScreen";
 import { stackOf } from "./stacks";
 
-const screens = () => import("../screens/settings");
-
 export const SettingsStack = stackOf({
-  SettingsHome: lazyScreen(screens, "SettingsScreen"),
-  QuickReplies: lazyScreen(screens, "QuickRepliesScreen"),
-  QuickReply: lazyScreen(screens, "QuickReplyScreen"),
+  SettingsHome: lazyScreen("settings", "SettingsScreen"),
+  QuickReplies: lazyScreen("settings", "QuickRepliesScreen"),
+  QuickReply: lazyScreen("settings", "QuickReplyScreen"),
 });
 
 export const settingsLinks = {

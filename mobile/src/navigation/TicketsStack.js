@@ -1,11 +1,9 @@
 import { lazyScreen } from "./lazyScreen";
 import { stackOf } from "./stacks";
 
-const screens = () => import("../screens/tickets");
-
 export const TicketsStack = stackOf({
-  TicketList: lazyScreen(screens, "TicketsScreen"),
-  Ticket: lazyScreen(screens, "TicketScreen"),
+  TicketList: lazyScreen("tickets", "TicketsScreen"),
+  Ticket: lazyScreen("tickets", "TicketScreen"),
 });
 
 export const ticketsLinks = {

@@ -1,7 +1,6 @@
 import { format } from "date-fns/format";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { t } from "../../i18n";
-import { placeOf } from "../../i18n/format";
+import { formatInZone, placeOf } from "../../i18n/format";
 
 const DATE_AND_TIME = "EEE d MMM, HH:mm";
 
@@ -13,12 +12,12 @@ export const formatMoney = (minorUnits, currency) => {
 /** The time on the phone's clock, or null if the business's clock shows the same. */
 export const phoneTimeIfOther = (time, timeZone) => {
   const here = format(time, DATE_AND_TIME);
-  return here === formatInTimeZone(time, timeZone, DATE_AND_TIME) ? null : here;
+  return here === formatInZone(time, timeZone, DATE_AND_TIME) ? null : here;
 };
 
 /** The business's time, with its place named for someone who is elsewhere. */
 export const formatBusinessTime = (instant, timeZone) => {
-  const time = formatInTimeZone(instant, timeZone, DATE_AND_TIME);
+  const time = formatInZone(instant, timeZone, DATE_AND_TIME);
   return phoneTimeIfOther(instant, timeZone)
     ? t("campaigns.inZone", { time, place: placeOf(timeZone) })
     : time;

@@ -1,12 +1,13 @@
 import { useForm } from "react-hook-form";
 import { describeError } from "../../../api/errors";
 import { t } from "../../../i18n";
+import { loadPart } from "../../../later";
 
 // Loaded at the first submit, which keeps zod out of the web app's first download.
 const resolverOf =
   (name) =>
   (...submitted) =>
-    import("../forms").then(
+    loadPart("authForms").then(
       ({ RESOLVERS }) => RESOLVERS[name](...submitted),
       () => ({ values: {}, errors: { email: { message: t("common.unreachable") } } }),
     );

@@ -1,9 +1,10 @@
-import { lazy, Suspense } from "react";
+import { Suspense } from "react";
 import { ListSkeleton } from "../../../components/Skeleton";
+import { lazyComponent } from "../../../later";
 
 // The forms' schemas need zod, which stays out of the web app's first download.
 const lazyForm = (name) => {
-  const Form = lazy(async () => ({ default: (await import("./index"))[name] }));
+  const Form = lazyComponent("chatForms", name);
   return function LazyForm(props) {
     return (
       <Suspense fallback={<ListSkeleton rows={3} />}>

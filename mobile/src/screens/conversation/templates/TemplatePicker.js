@@ -1,13 +1,14 @@
-import { lazy, Suspense, useState } from "react";
+import { Suspense, useState } from "react";
 import { QueryState } from "../../../components/QueryState";
 import { Sheet } from "../../../components/Sheet";
 import { ListSkeleton } from "../../../components/Skeleton";
 import { TemplateChoices } from "../../../components/TemplateChoices";
 import { useSendableTemplates } from "../../../hooks/useTemplates";
 import { t } from "../../../i18n";
+import { lazyComponent } from "../../../later";
 
 // Its schema would bring zod into the first download.
-const TemplateForm = lazy(async () => ({ default: (await import("./TemplateForm")).TemplateForm }));
+const TemplateForm = lazyComponent("templateForm", "TemplateForm");
 
 const Steps = ({ templates, conversation, onSend }) => {
   const [chosenId, setChosenId] = useState(null);
