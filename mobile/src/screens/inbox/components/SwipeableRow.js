@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
-import { SwipeRow } from "react-native-swipe-list-view";
+import SwipeRow from "react-native-swipe-list-view/components/SwipeRow";
 import { haptics } from "../../../device/haptics";
 import { ACTION_WIDTH, SwipeActions } from "./SwipeActions";
 
