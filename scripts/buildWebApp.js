@@ -87,6 +87,6 @@ export const buildWebApp = () => {
     await writeManifest();
     await buildServiceWorker();
     for (const file of filesIn("dist/web"))
-      if (/\.(js|css)$/.test(file)) precompress(fromRoot(file));
+      if (/\.(js|css|ico)$/.test(file)) precompress(fromRoot(file));
   });
 };
