@@ -36,7 +36,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }, { log, inMemory = f
     plugins: [camelCaseColumns],
   });
   const close = async () => {
-    engine?.stopMaintenance();
+    await engine?.stopMaintenance();
     await pool.end();
     await engine?.close();
   };
