@@ -113,9 +113,9 @@ export const guessAt = (queryClient, chats, change) => {
     if (unbroken) putConversations(queryClient, answers);
     const wrong = moves.filter(([{ id }]) => heard.get(id)?.guess === guess);
     for (const [{ id }, , known] of wrong) {
- if (known) heard.set(id, known);
- else heard.delete(id);
-}
+      if (known) heard.set(id, known);
+      else heard.delete(id);
+    }
     const undone = wrong.map(([from, to]) => [to, from]);
     show(
       queryClient,
