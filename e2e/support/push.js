@@ -16,6 +16,12 @@ const subscribeAs = (subscription) => {
   };
 };
 
+// Under the app's own lock, as a reading can make Chromium forget a notification on its way up.
+const readTray = () =>
+  navigator.locks.request("tray", async () =>
+    (await self.registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`),
+  );
+
 // A made-up click may neither extend the worker's life nor open or focus a window.
 const clickInWorker = async (tag) => {
   const [notification] = await self.registration.getNotifications({ tag });
@@ -54,10 +60,7 @@ export const openPushBrowser = async (browser, { url }, person, device, options)
       .serviceWorkers()
       .at(-1)
       .evaluate(...args);
-  const shown = () =>
-    inWorker(async () =>
-      (await self.registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`),
-    );
+  const shown = () => inWorker(readTray);
   return {
     page,
     context,

@@ -10,7 +10,16 @@ export const trayOwner = {
   remove: () => del("owner", store),
 };
 
-export const showIn = async (registration, notification) => {
+// Pushes are handled side by side, and Chromium loses track of a notification that it is still
+// putting up when the tray is read.
+const inTurn =
+  (work) =>
+  (...args) =>
+    navigator.locks.request("tray", () => work(...args));
+
+export const listIn = inTurn((registration) => registration.getNotifications());
+
+export const showIn = inTurn(async (registration, notification) => {
   const { tag } = notification;
   const same = await registration.getNotifications({ tag });
   // An open page hears of it by socket and by push, and pushes can overtake each other. Each push
@@ -21,7 +30,7 @@ export const showIn = async (registration, notification) => {
   await registration.showNotification(title, { body, tag, timestamp, renotify, data: newest });
   // Not every browser replaces by tag. They are listed oldest first.
   for (const old of (await registration.getNotifications({ tag })).slice(0, -1)) old.close();
-};
+});
 
 /** Only an installed app has an icon to badge, and the browser may still refuse. */
 export const setIconBadge = async (count) => navigator.setAppBadge?.(count).catch(() => {});

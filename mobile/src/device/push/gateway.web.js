@@ -1,4 +1,4 @@
-import { setIconBadge, showIn, trayOwner } from "./browserTray";
+import { listIn, setIconBadge, showIn, trayOwner } from "./browserTray";
 import { createTaps } from "./taps";
 
 const PERMISSIONS = { granted: "granted", denied: "denied", default: "unasked" };
@@ -13,7 +13,7 @@ const registration = async () => supported && navigator.serviceWorker.getRegistr
 
 const inTray = async () => {
   const registered = await registration();
-  return registered?.active ? registered.getNotifications() : [];
+  return registered?.active ? listIn(registered) : [];
 };
 
 const permission = async () => (supported ? PERMISSIONS[Notification.permission] : "unsupported");
