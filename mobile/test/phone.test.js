@@ -69,6 +69,17 @@ it("wants HTTPS in a release build, and says when no business is linked", async 
   await screen.findByRole("tab", { name: /Unassigned/ });
 });
 
+it("opens a link that arrived at Sign-in once the person is in", async () => {
+  const { ben, chat, link } = await teamWithChat();
+  await launch(server);
+  await type("Email", ben.email);
+  followLink(link(`chat/${chat.id}`));
+  await type("Password", ben.password);
+  await press("Sign in");
+  await screen.findByLabelText("Message");
+  expect(await screen.findByText("Is the blue frame in?")).toBeTruthy();
+});
+
 it("opens links, and keeps toasts and fields above the keyboard", async () => {
   const { ben, chat, link } = await teamWithChat();
   Linking.getInitialURL.mockResolvedValueOnce(link(`chat/${chat.id}`));

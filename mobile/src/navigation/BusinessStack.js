@@ -11,7 +11,7 @@ import { BusinessScope } from "./BusinessScope";
 import { ContactDetailScreen } from "./ContactsStack";
 import { Container } from "./Container";
 import { lazyScreen } from "./lazyScreen";
-import { linking } from "./linking";
+import { takeLinking } from "./linking";
 import { NO_HEADER } from "./stacks";
 import { Tabs } from "./Tabs";
 
@@ -33,6 +33,7 @@ const lastUsedBusiness = ({ store, queryClient }) =>
 export const BusinessStack = () => {
   const account = useAccount();
   const [firstParams] = useState(() => ({ businessId: lastUsedBusiness(account) }));
+  const [linking] = useState(takeLinking);
   return (
     <Container ref={navigationRef} linking={linking} onReady={openPendingPlace}>
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inItsBusiness}>

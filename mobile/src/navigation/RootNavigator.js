@@ -12,6 +12,7 @@ import { selectUser } from "../store/account";
 import { useDeviceSelector } from "../store/deviceStore";
 import { BusinessStack } from "./BusinessStack";
 import { Container } from "./Container";
+import { keepLinks } from "./linking";
 import { stackOf } from "./stacks";
 
 const SignInStack = stackOf({ SignIn: SignInScreen, ForgotPassword: ForgotPasswordScreen });
@@ -46,13 +47,17 @@ const SignedIn = () => {
   );
 };
 
-/** Sign-in handles no links, so the address that was asked for opens once the person is in. */
-export const RootNavigator = () => {
-  const user = useDeviceSelector(selectUser);
-  if (user) return <SignedIn key={user.id} />;
+/** Sign-in opens no links, so the address that was asked for opens once the person is in. */
+const SignedOut = () => {
+  useEffect(keepLinks, []);
   return (
     <Container>
       <SignInStack />
     </Container>
   );
+};
+
+export const RootNavigator = () => {
+  const user = useDeviceSelector(selectUser);
+  return user ? <SignedIn key={user.id} /> : <SignedOut />;
 };

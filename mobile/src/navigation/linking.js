@@ -1,5 +1,6 @@
 import { getStateFromPath } from "@react-navigation/native";
-import * as Linking from "expo-linking";
+import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 import { routesTo } from "../hooks/places";
 import { contactsLinks } from "./ContactsStack";
 import { manageLinks } from "./ManageStack";
@@ -33,10 +34,25 @@ const withInboxBeneath = (path, options) => {
   return { routes: [...routesTo({ businessId: route.params.businessId }), route] };
 };
 
-export const linking = {
-  prefixes: [Linking.createURL("/")],
+const LINKING = {
+  prefixes: [createURL("/")],
   config,
   getStateFromPath: withInboxBeneath,
   // A reset, so that a link into another business replaces the whole stack.
   getActionFromState: () => undefined,
+};
+
+let keptUrl = null;
+
+/** Keeps a link that arrives while nobody is signed in, until the returned function is called. */
+export const keepLinks = () => {
+  const listening = Linking.addEventListener("url", ({ url }) => (keptUrl = url));
+  return () => listening.remove();
+};
+
+/** The `linking` options, starting at the kept link if there is one. */
+export const takeLinking = () => {
+  const url = keptUrl;
+  keptUrl = null;
+  return url ? { ...LINKING, getInitialURL: () => url } : LINKING;
 };
