@@ -4,11 +4,12 @@ import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { DAY, HOUR, MINUTE } from "#core/time";
 import { t } from "./index";
 
-/** "12 m", "3 h" or "2 d", rounded down. */
+/** "<1 m", "12 m", "3 h" or "2 d", rounded down. */
 export const formatSpan = (ms) => {
   if (ms >= 2 * DAY) return t("common.span.days", { amount: Math.floor(ms / DAY) });
   if (ms >= HOUR) return t("common.span.hours", { amount: Math.floor(ms / HOUR) });
-  return t("common.span.minutes", { amount: Math.max(0, Math.floor(ms / MINUTE)) });
+  if (ms >= MINUTE) return t("common.span.minutes", { amount: Math.floor(ms / MINUTE) });
+  return t("common.span.seconds");
 };
 
 // date-fns-tz's own `formatInTimeZone` brings all of date-fns into the bundle.

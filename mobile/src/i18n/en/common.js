@@ -27,7 +27,7 @@ export default {
   today: "Today",
   yesterday: "Yesterday",
   when: { today: "{{time}}", tomorrow: "tomorrow {{time}}", other: "{{day}} {{time}}" },
-  span: { minutes: "{{amount}} m", hours: "{{amount}} h", days: "{{amount}} d" },
+  span: { seconds: "<1 m", minutes: "{{amount}} m", hours: "{{amount}} h", days: "{{amount}} d" },
   roles: { admin: "Admin", agent: "Agent" },
   channels: { whatsapp: "WhatsApp", web: "Web", email: "Email" },
   tabs: {
