@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
+import { addMailTeam } from "../server/test/support/emails.js";
+import { startSmtp } from "../server/test/support/mailServers.js";
 import { until } from "../server/test/support/until.js";
 import { accessibilityProblems, skip } from "./support/browser.js";
+import { write } from "./support/chat.js";
 import { setStage } from "./support/stage.js";
 
 const button = (page, name) => page.getByRole("button", { name });
@@ -49,6 +52,26 @@ describe("contacts", { skip }, () => {
     await page.getByRole("radio", { name: "trade" }).click();
     await button(page, "Zoë Hart").waitFor({ state: "detached" });
     await button(page, "Rui Alves").waitFor();
+    assert.deepEqual(page.problems, []);
+  });
+
+  it("asks for the channel and a subject when a contact can be written to in two ways", async (t) => {
+    const smtp = await startSmtp();
+    t.after(smtp.close);
+    const { ana, business } = await addMailTeam(stage.world, smtp);
+    const contact = { name: "Rui Alves", phone: "+447400123456", email: "rui@example.com" };
+    const { id } = await ana.api.post("/contacts", contact);
+    const page = await stage.open(ana, { path: `/b/${business.id}/contact/${id}` });
+    await button(page, "Start chat").click();
+    await page
+      .getByRole("dialog")
+      .getByRole("button", { name: /^Email/ })
+      .click();
+    await field(page, "Subject").fill("Your frame is in");
+    await button(page, "Write the email").click();
+    await write(page, "Come by any time.");
+    const { subject, to } = await until(() => smtp.sent[0]);
+    assert.deepEqual([subject, to.value[0].address], ["Your frame is in", "rui@example.com"]);
     assert.deepEqual(page.problems, []);
   });
 });

@@ -4,8 +4,9 @@ import { describe, it } from "node:test";
 import { storeFile } from "../server/src/services/files.js";
 import { until } from "../server/test/support/until.js";
 import { accessibilityProblems, skip } from "./support/browser.js";
+import { button, messageBox, write } from "./support/chat.js";
 import { attach, drawPhoto, silence } from "./support/files.js";
-import { button, composer, openChat, sendText, untilSaved } from "./support/offline.js";
+import { openChat, untilSaved } from "./support/offline.js";
 import { setStage } from "./support/stage.js";
 
 const PRICES = {
@@ -35,7 +36,7 @@ describe("attachments", { skip }, () => {
     await button(page, "Remove bike.jpg").waitFor();
     await attach(page, "File", PRICES);
     await button(page, `Remove ${PRICES.name}`).waitFor();
-    await sendText(page, "Here you go.");
+    await write(page, "Here you go.");
     await untilSaved(page, ":outbox/", "Here you go.");
     await page.reload();
     await button(page, "View bike.jpg").waitFor();
@@ -101,7 +102,7 @@ describe("attachments", { skip }, () => {
     await button(page, "View wheel.jpg").click();
     await button(page.getByRole("dialog"), "Download wheel.jpg").waitFor();
     await button(page.getByRole("dialog"), "Close").click();
-    await composer(page).click();
+    await messageBox(page).click();
     assert.deepEqual(page.problems, []);
   });
 });

@@ -3,7 +3,8 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { describe, it } from "node:test";
 import { newPage, skip } from "./support/browser.js";
-import { button, untilInstalled } from "./support/offline.js";
+import { button } from "./support/chat.js";
+import { untilInstalled } from "./support/offline.js";
 import { setStage } from "./support/stage.js";
 
 describe("the installed web app", { skip }, () => {

@@ -5,6 +5,7 @@ import { wakeDueSnoozes } from "../server/src/services/chats/snoozes.js";
 import { until } from "../server/test/support/until.js";
 import { newCustomer } from "../server/test/support/world.js";
 import { accessibilityProblems, skip } from "./support/browser.js";
+import { button, messageBox } from "./support/chat.js";
 import {
   listRequests,
   longPress,
@@ -15,7 +16,6 @@ import {
   touch,
   watchRowRenders,
 } from "./support/list.js";
-import { button, composer } from "./support/offline.js";
 import { setStage } from "./support/stage.js";
 
 const tabs = (page, ...names) => Promise.all(names.map((name) => tab(page, name).waitFor()));
@@ -114,7 +114,7 @@ describe("the list", { skip }, () => {
 
     await tab(anas, "1 Mine").click();
     await row(anas, "Lena").click();
-    await composer(anas).pressSequentially("Yes, we");
+    await messageBox(anas).pressSequentially("Yes, we");
     await tab(bens, "1 Waiting").click();
     await row(bens, "Lena").getByText("Ana is replying…").waitFor();
     await button(anas, "Back").click();
@@ -127,8 +127,8 @@ describe("the list", { skip }, () => {
     const page = await stage.open(ana, { viewport: { width: 1280, height: 800 } });
     const rendered = await watchRowRenders(page);
     await row(page, "Lena").click();
-    await composer(page).fill("It is in stock.");
-    await composer(page).press("Enter");
+    await messageBox(page).fill("It is in stock.");
+    await messageBox(page).press("Enter");
     await row(page, "Lena").getByText("You: It is in stock.").waitFor();
     await ana.send(lena, "Likes blue", { direction: "note" });
     await ana.api.patch(`/contacts/${lena.contactId}`, { tags: ["vip"] });

@@ -4,7 +4,8 @@ import { startPushService } from "../server/test/support/pushService.js";
 import { until } from "../server/test/support/until.js";
 import { newCustomer } from "../server/test/support/world.js";
 import { accessibilityProblems, fillSignIn, skip } from "./support/browser.js";
-import { button, composer, untilSaved } from "./support/offline.js";
+import { button, messageBox } from "./support/chat.js";
+import { untilSaved } from "./support/offline.js";
 import { openPushBrowser } from "./support/push.js";
 import { setStage } from "./support/stage.js";
 
@@ -32,7 +33,7 @@ describe("notifications", { skip }, () => {
   };
 
   const expectLunasChat = async (page, words) => {
-    await composer(page).waitFor();
+    await messageBox(page).waitFor();
     await page.getByText(words).and(page.locator(":visible")).first().waitFor();
     await button(page, "Back").click();
     await startingWith(page, "Luna Dental").waitFor();
@@ -43,7 +44,7 @@ describe("notifications", { skip }, () => {
     const drafted = await harbor.receive(newCustomer("Lena Fischer"), "Hello");
     const draftPath = `/b/${harbor.business.id}/chat/${drafted.id}`;
     await page.goto(stage.world.url + draftPath);
-    await composer(page).fill("Half a thought");
+    await messageBox(page).fill("Half a thought");
     await untilSaved(page, "Half a thought");
     await phone.untilShown();
     await phone.kill();
@@ -58,7 +59,7 @@ describe("notifications", { skip }, () => {
     const opened = await phone.reopen(address);
     await expectLunasChat(opened, "Can I move Thursday?");
     await opened.goto(stage.world.url + draftPath);
-    await until(async () => (await composer(opened).inputValue()) === "Half a thought");
+    await until(async () => (await messageBox(opened).inputValue()) === "Half a thought");
   });
 
   it("keeps one notification a chat, and on opening only those not dealt with", async () => {

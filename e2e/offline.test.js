@@ -5,15 +5,8 @@ import { HOUR } from "#core/time";
 import { until } from "../server/test/support/until.js";
 import { newCustomer } from "../server/test/support/world.js";
 import { fillSignIn, skip } from "./support/browser.js";
-import {
-  button,
-  composer,
-  openChat,
-  repliesIn,
-  savedText,
-  sendText,
-  untilSaved,
-} from "./support/offline.js";
+import { button, messageBox, write } from "./support/chat.js";
+import { openChat, repliesIn, savedText, untilSaved } from "./support/offline.js";
 import { setStage } from "./support/stage.js";
 
 const untilReplies = (person, chat, expected) =>
@@ -26,7 +19,7 @@ describe("offline", { skip }, () => {
     const { page, context, whatsapp, customer } = await openChat(stage, "whatsapp");
     await context.setOffline(true);
     await page.getByText("Offline", { exact: true }).last().waitFor();
-    await sendText(page, "We do.");
+    await write(page, "We do.");
     await page.getByRole("img", { name: "Queued" }).waitFor();
     await page.getByText("Offline · 1 message queued").last().waitFor();
     await context.setOffline(false);
@@ -38,16 +31,16 @@ describe("offline", { skip }, () => {
   it("starts offline with its lists, threads, drafts and queue, then catches up", async () => {
     const { page, context, ana, chat, customer, receive } = await openChat(stage);
     await context.setOffline(true);
-    await sendText(page, "We do.");
-    await sendText(page, "In three days.");
-    await composer(page).fill("Anything else");
+    await write(page, "We do.");
+    await write(page, "In three days.");
+    await messageBox(page).fill("Anything else");
     await untilSaved(page, "Anything else");
     await receive(customer, "And to Wales?");
 
     await page.reload();
     await page.getByText("Offline · 2 messages queued").last().waitFor();
     await page.getByText("Do you ship to Ireland?").last().waitFor();
-    assert.equal(await composer(page).inputValue(), "Anything else");
+    assert.equal(await messageBox(page).inputValue(), "Anything else");
 
     await context.setOffline(false);
     await page.getByText("And to Wales?").last().waitFor();
@@ -75,7 +68,7 @@ describe("offline", { skip }, () => {
       await route.fetch();
       await route.abort();
     });
-    await sendText(page, "We do.");
+    await write(page, "We do.");
     await untilReplies(ana, chat, ["We do."]);
     await untilSaved(page, ":outbox/");
 
@@ -95,8 +88,8 @@ describe("offline", { skip }, () => {
   it("holds the sends behind a held one, and does not count them as queued", async () => {
     const { page, context, ben, chat } = await openChat(stage);
     await context.setOffline(true);
-    await sendText(page, "We do.");
-    await sendText(page, "In three days.");
+    await write(page, "We do.");
+    await write(page, "In three days.");
     await ben.send(chat, "Yes, we ship there.");
     await context.setOffline(false);
     await button(page, "Send anyway").waitFor();
@@ -119,16 +112,16 @@ describe("offline", { skip }, () => {
     const tab = await context.newPage();
     await tab.goto(`${stage.world.url}/b/${other.business.id}/chat/${otherChat.id}`);
     await tab.getByText("Any rye left?").last().waitFor();
-    await composer(tab).waitFor();
+    await messageBox(tab).waitFor();
 
     await context.setOffline(true);
-    await Promise.all([sendText(page, "We do."), sendText(tab, "Two loaves.")]);
-    await Promise.all([composer(page).fill("First draft"), composer(tab).fill("Second draft")]);
+    await Promise.all([write(page, "We do."), write(tab, "Two loaves.")]);
+    await Promise.all([messageBox(page).fill("First draft"), messageBox(tab).fill("Second draft")]);
     await page.getByText("Offline · 2 messages queued").last().waitFor();
     await untilSaved(page, "First draft", "Second draft");
     await tab.close();
     await page.reload();
-    await until(async () => (await composer(page).inputValue()) === "First draft");
+    await until(async () => (await messageBox(page).inputValue()) === "First draft");
     await context.setOffline(false);
     await untilReplies(ana, chat, ["We do."]);
     await untilReplies(other.ana, otherChat, ["Two loaves."]);
@@ -156,7 +149,7 @@ describe("offline", { skip }, () => {
     );
     await page.goto(stage.world.url + path);
     await untilReplies(ana, chat, ["One", "Two", "Three"]);
-    assert.equal(await composer(page).inputValue(), "An old draft");
+    assert.equal(await messageBox(page).inputValue(), "An old draft");
   });
 
   it("shows nothing of a person who signed out offline, in any tab, to the next", async () => {
@@ -165,8 +158,8 @@ describe("offline", { skip }, () => {
     await tab.goto(`${stage.world.url}/b/${business.id}/settings`);
     await button(tab, "Sign out").waitFor();
     await context.setOffline(true);
-    await sendText(page, "Ana's unsent reply");
-    await composer(page).fill("Ana's draft");
+    await write(page, "Ana's unsent reply");
+    await messageBox(page).fill("Ana's draft");
     await untilSaved(tab, "Ana's draft");
 
     await button(tab, "Sign out").click();
@@ -182,7 +175,7 @@ describe("offline", { skip }, () => {
     await fillSignIn(tab, ben);
     await button(page, "Sign in").waitFor({ state: "detached" });
     await page.goto(stage.world.url + path);
-    await sendText(page, "Ben here.");
+    await write(page, "Ben here.");
     await untilReplies(ana, chat, ["Ben here."]);
   });
 

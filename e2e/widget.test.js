@@ -180,6 +180,8 @@ describe("the website widget", { skip }, () => {
       .first()
       .waitFor();
     assert.equal(await app.locator("img[src=x]").count(), 0);
+    await app.getByText("no mailbox connected. Write to lena@example.com").waitFor();
+    assert.equal(await app.getByLabel("Message", { exact: true }).count(), 0);
 
     await page.getByRole("link", { name: "Back to the website" }).click();
     await page.evaluate((markup) => {

@@ -1,4 +1,4 @@
-import { button } from "./offline.js";
+import { button } from "./chat.js";
 
 /** Picks `{ name, mimeType, buffer }` through the composer's "Photo" or "File". */
 export const attach = async (page, source, file) => {

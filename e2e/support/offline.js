@@ -1,14 +1,6 @@
 import { until } from "../../server/test/support/until.js";
 import { newCustomer } from "../../server/test/support/world.js";
-
-export const button = (within, name) => within.getByRole("button", { name, exact: true });
-
-export const composer = (page) => page.getByLabel("Message", { exact: true });
-
-export const sendText = async (page, words) => {
-  await composer(page).fill(words);
-  await button(page, "Send").click();
-};
+import { messageBox } from "./chat.js";
 
 /** Everything in the app's async-storage, keys included, as one text. */
 export const savedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -36,7 +28,7 @@ export const openChat = async (stage, channel = "web", options) => {
   const chat = await team.receive(customer, "Do you ship to Ireland?");
   const path = `/b/${team.business.id}/chat/${chat.id}`;
   const page = await stage.open(team.ana, { path, ...options });
-  await composer(page).waitFor();
+  await messageBox(page).waitFor();
   await until(async () => (await team.ana.chat(chat)).unreadCount === 0);
   await untilInstalled(page);
   await untilSaved(page, "Do you ship to Ireland?", "thread");
