@@ -9,6 +9,9 @@ module.exports = {
   content: ["./src/**/*.js"],
   darkMode: "class",
   presets: [require("nativewind/preset")],
+  // By default every element declares some 50 variables, which a browser must resolve each time.
+  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: { textOpacity: false, backgroundOpacity: false, borderOpacity: false },
   theme: {
     colors: { transparent: "transparent", ...colors },
     extend: {

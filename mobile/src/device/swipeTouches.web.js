@@ -3,8 +3,6 @@
  * would hold back moves that it took for a scroll, and spend the next tap on stopping a fling.
  */
 export const keepSwipeFromPage = (element) => {
-  const listening = new AbortController();
-  const { signal } = listening;
   let origin, sideways;
   const start = ({ touches: [touch] }) => {
     origin = { x: touch.clientX, y: touch.clientY };
@@ -16,7 +14,10 @@ export const keepSwipeFromPage = (element) => {
     sideways ??= !secondFinger && Math.abs(clientX - origin.x) > Math.abs(clientY - origin.y);
     if (sideways && event.cancelable) event.preventDefault();
   };
-  element.addEventListener("touchstart", start, { passive: true, signal });
-  element.addEventListener("touchmove", move, { passive: false, signal });
-  return () => listening.abort();
+  element.addEventListener("touchstart", start, { passive: true });
+  element.addEventListener("touchmove", move, { passive: false });
+  return () => {
+    element.removeEventListener("touchstart", start);
+    element.removeEventListener("touchmove", move);
+  };
 };

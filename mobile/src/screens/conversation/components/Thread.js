@@ -18,6 +18,9 @@ import { Message } from "../messages/Message";
 // Within this of the newest message, the reader is still following the chat.
 const END_ZONE = 60;
 
+// A one-line message with its time. Rows beyond a screenful of those wait for the next frame.
+const SHORTEST_ROW = 72;
+
 // The composer could not follow iOS's "interactive" keyboard, which reports only where it ends.
 // In a browser, "on-drag" would also close the keyboard whenever the list moves by itself.
 const KEYBOARD_DISMISS = Platform.select({ native: "on-drag" });
@@ -93,7 +96,7 @@ const MessageList = ({ thread: { query, markedId }, reading: { messages, paused,
       data={messages}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={20}
+      initialNumToRender={Math.ceil(screenHeight / SHORTEST_ROW)}
       windowSize={11}
       contentContainerStyle={{ paddingVertical: 8 }}
       keyboardShouldPersistTaps="handled"
