@@ -27,11 +27,22 @@ const linesInView = (page) =>
       .sort((a, b) => a - b);
   });
 
+/** Whether the list has caught up with a scroll: its empty spacers stand for rows not yet drawn. */
+const isFilled = (page) =>
+  threadOf(page).evaluate((list) => {
+    const { top, bottom } = list.getBoundingClientRect();
+    return [...list.firstElementChild.children].every((child) => {
+      const box = child.getBoundingClientRect();
+      return child.firstChild || box.height === 0 || box.bottom <= top || box.top >= bottom;
+    });
+  });
+
 /** Scrolls towards older (1) or newer (-1) messages until line `number` shows, skipping none. */
 const scrollTo = async (page, number, way) => {
   const passed = new Set();
   await until(async () => {
     await threadOf(page).evaluate((list, by) => list.scrollBy(0, by), way * 300);
+    await until(() => isFilled(page));
     for (const shown of await linesInView(page)) passed.add(shown);
     return passed.has(number);
   });

@@ -95,13 +95,46 @@ describe("the switcher", { skip }, () => {
     await page.unroute(slowList);
     await b.receive(newCustomer("Rui Costa"), "Are you open?");
     await button(page, "Rui Costa").waitFor();
-    assert.equal(await page.getByText("Lena Fischer").count(), 0);
+    assert.equal(await page.getByText("Lena Fischer").filter({ visible: true }).count(), 0);
 
     await page.goto(stage.world.url);
     await button(page, "Inês Carvalho").waitFor();
     await switchTo(page, "Harbor Bikes");
     await page.getByRole("tab", { name: /Waiting$/, selected: true }).waitFor();
     await button(page, "Lena Fischer").waitFor();
+  });
+
+  it("goes back to a list as it was left, up to date, and out of reach meanwhile", async () => {
+    const { a, b } = await twoBusinesses();
+    const chats = [];
+    for (let n = 0; n < 20; n++) chats.push(await a.receive(newCustomer(`Guest ${n}.`), "Hello"));
+    await b.receive(newCustomer("Inês Carvalho"), "Can I move Thursday?");
+    const page = await stage.open(a.ana);
+    await tab(page, "Unassigned").click();
+    await button(page, "Guest 19").hover();
+    await page.mouse.wheel(0, 600);
+    const topOfTenth = async () => (await button(page, "Guest 10").boundingBox()).y;
+    await until(async () => (await topOfTenth()) < 600);
+
+    await tab(page, "Closed").click();
+    await a.ben.act(chats[11], "close");
+    await button(page, "Guest 11").waitFor();
+    await tab(page, "Unassigned").click();
+    await button(page, "Guest 10").waitFor();
+    assert.equal(await button(page, "Guest 11").count(), 0);
+
+    await switchTo(page, "Luna Dental");
+    await page.getByRole("dialog").waitFor({ state: "detached" });
+    await a.ben.act(chats[9], "close");
+    for (let presses = 0; presses < 25; presses++) {
+      await page.keyboard.press("Tab");
+      assert.doesNotMatch(await page.evaluate(() => document.activeElement.innerText), /^Guest/m);
+    }
+    assert.deepEqual(await accessibilityProblems(page), []);
+    await switchTo(page, "Harbor Bikes");
+    await button(page, "Guest 9").waitFor({ state: "detached" });
+    assert.ok((await topOfTenth()) < 600);
+    assert.deepEqual(page.problems, []);
   });
 
   it("follows a role, wipes a lost business, and lists gained ones with a search", async () => {
@@ -121,6 +154,7 @@ describe("the switcher", { skip }, () => {
     await page.getByText("You are no longer a member of Luna Dental.").waitFor();
     await title(page, "Harbor Bikes").waitFor();
     await until(async () => !/Half a thought|Carvalho|Thursday/.test(await storedText(page)));
+    assert.equal(await page.getByText("Carvalho").count(), 0);
 
     for (const name of ["Casa Verde", "Café Zoë", "Dune Surf", "Elm Vets", "Fig Deli"]) {
       const fields = { name, timezone: "UTC", currency: "EUR", pricePerTemplateMsg: 5 };

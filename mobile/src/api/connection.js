@@ -26,7 +26,16 @@ export const catchUp = ({ live, queryClient }) => {
 };
 
 export const stayConnected = ({ serverUrl, live, store, queryClient }) => {
-  const follow = () => live.follow(selectActiveBusinessId(store.getState()));
+  let followed;
+  const follow = () => {
+    const businessId = selectActiveBusinessId(store.getState());
+    if (businessId === followed) return;
+    live.follow((followed = businessId));
+    if (live.isConnected()) return;
+    // Its Inbox may have stayed mounted, and then neither a mount nor a join refreshes it.
+    const stale = { queryKey: businessKey(businessId), type: "active", stale: true };
+    queryClient.refetchQueries(stale, { cancelRefetch: false });
+  };
   follow();
   live.open();
   const foreground = AppState.addEventListener("change", (state) => {

@@ -105,7 +105,6 @@ export const createLive = (serverUrl, session) => {
     /** Dropped while the link is down: what it says would be stale by the time it arrived. */
     send: (command, payload) => socket.connected && socket.emit(command, payload),
     follow: (id) => {
-      if (id === businessId) return;
       businessId = id;
       join();
     },

@@ -5,7 +5,7 @@ import { Keyboard, Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { onBackPress } from "../device/backPress";
 import { useFieldInSight } from "../device/useFieldInSight";
-import { BusinessContext } from "../hooks/useBusiness";
+import { BusinessContext, useBusiness } from "../hooks/useBusiness";
 import { t } from "../i18n";
 import { useColors } from "../theme";
 import { Text } from "./Text";
@@ -31,7 +31,7 @@ const PresentedSheet = ({ title, onClose, children }) => {
   const { sheet } = useColors();
   const fieldInSight = useFieldInSight();
   // A sheet is drawn at the root, outside the screen's contexts.
-  const [business, navigation] = [useContext(BusinessContext), useContext(NavigationContext)];
+  const [business, navigation] = [useBusiness(), useContext(NavigationContext)];
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -46,5 +46,9 @@ i18n.init({
   interpolation: { escape: isolate },
 });
 
+// A list asks for the same words in every row, and i18next looks them up anew each time.
+const plainWords = new Map();
+const plain = (key) => plainWords.get(key) ?? plainWords.set(key, i18n.t(key)).get(key);
+
 /** `t("inbox.empty.waiting")`: the first part of a key names its file in `en/`. */
-export const t = (key, values) => i18n.t(key, values);
+export const t = (key, values) => (values ? i18n.t(key, values) : plain(key));

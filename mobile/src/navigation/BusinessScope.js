@@ -5,7 +5,7 @@ import { ListSkeleton } from "../components/Skeleton";
 import { showToast } from "../components/toast";
 import { openPlace } from "../hooks/places";
 import { useAccount } from "../hooks/useAccount";
-import { BusinessContext } from "../hooks/useBusiness";
+import { BusinessContext, PinnedBusinessContext } from "../hooks/useBusiness";
 import { useMemberships } from "../hooks/useMemberships";
 import { useOnline } from "../hooks/useOnline";
 import { t } from "../i18n";
@@ -51,8 +51,8 @@ const useWayOut = (businessId, query) => {
   }, [sure, businessId, fallbackId]);
 };
 
-/** Gives screens the business that their route names, or leaves if it is not the person's. */
-export const BusinessScope = ({ businessId, children }) => {
+/** `business` is what `useBusiness` gives, or null if it is not the person's. */
+const useBusinessById = (businessId) => {
   const account = useAccount();
   const select = useCallback(
     (all) => {
@@ -62,8 +62,6 @@ export const BusinessScope = ({ businessId, children }) => {
     [businessId],
   );
   const query = useMemberships(select);
-  useWayOut(businessId, query);
-
   const business = useMemo(
     () => ({
       ...query.data,
@@ -72,11 +70,28 @@ export const BusinessScope = ({ businessId, children }) => {
     }),
     [query.data, account, businessId],
   );
-  return business.memberId ? (
+  return { query, business: business.memberId ? business : null };
+};
+
+/** Gives screens the business that their route names, or leaves if it is not the person's. */
+export const BusinessScope = ({ businessId, children }) => {
+  const { query, business } = useBusinessById(businessId);
+  useWayOut(businessId, query);
+  return business ? (
     <BusinessContext.Provider value={business}>{children}</BusinessContext.Provider>
   ) : (
     <Screen>
       <ListSkeleton />
     </Screen>
+  );
+};
+
+/** Holds `children` to one business whatever the route says later, and drops them with it. */
+export const PinnedBusiness = ({ businessId, children }) => {
+  const { business } = useBusinessById(businessId);
+  return (
+    business && (
+      <PinnedBusinessContext.Provider value={business}>{children}</PinnedBusinessContext.Provider>
+    )
   );
 };

@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { Kept } from "../components/Kept";
 import { Screen } from "../components/Screen";
 import { useBusiness } from "../hooks/useBusiness";
 import { useWide } from "../hooks/useWide";
@@ -7,14 +8,17 @@ import { ConversationPane } from "../screens/conversation/ConversationPane";
 import { NoChatOpen } from "../screens/inbox/components/NoChatOpen";
 import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { BusinessHeader } from "../screens/switcher/BusinessHeader";
+import { PinnedBusiness } from "./BusinessScope";
 
-const Panes = ({ businessId, navigation }) => {
+/** Each business's own list, and on a wide screen the open chat beside it. */
+export const InboxRoute = ({ navigation }) => {
+  const { businessId } = useBusiness();
   const wide = useWide();
   const [beside, setBeside] = useState(null);
+  if (beside && beside.businessId !== businessId) setBeside(null);
   const open = useCallback(
-    (chat) =>
-      wide ? setBeside(chat) : navigation.navigate("Conversation", { businessId, ...chat }),
-    [wide, navigation, businessId],
+    (chat) => (wide ? setBeside(chat) : navigation.navigate("Conversation", chat)),
+    [wide, navigation],
   );
   const putAway = useCallback(
     (ids) => setBeside((chat) => (ids.includes(chat?.conversationId) ? null : chat)),
@@ -25,12 +29,16 @@ const Panes = ({ businessId, navigation }) => {
     <Screen full={wide}>
       <View className="flex-1 flex-row">
         <View className={wide ? "w-[400px] border-r border-border" : "flex-1"}>
-          <InboxScreen
-            header={BusinessHeader}
-            currentId={wide ? beside?.conversationId : undefined}
-            onOpen={open}
-            onPutAway={putAway}
-          />
+          <Kept name={businessId}>
+            <PinnedBusiness businessId={businessId}>
+              <InboxScreen
+                header={BusinessHeader}
+                currentId={wide ? beside?.conversationId : undefined}
+                onOpen={open}
+                onPutAway={putAway}
+              />
+            </PinnedBusiness>
+          </Kept>
         </View>
         {wide && (
           <View className="flex-1">
@@ -40,10 +48,4 @@ const Panes = ({ businessId, navigation }) => {
       </View>
     </Screen>
   );
-};
-
-/** The list, and on a wide screen the open chat beside it. Nothing carries over between businesses. */
-export const InboxRoute = ({ navigation }) => {
-  const { businessId } = useBusiness();
-  return <Panes key={businessId} businessId={businessId} navigation={navigation} />;
 };

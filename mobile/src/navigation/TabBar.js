@@ -3,6 +3,7 @@ import Manage from "lucide-react-native/icons/megaphone";
 import Settings from "lucide-react-native/icons/settings";
 import Tickets from "lucide-react-native/icons/ticket";
 import Contacts from "lucide-react-native/icons/users";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
@@ -27,6 +28,29 @@ const LAYOUTS = {
   },
 };
 
+const Tab = memo(function Tab({ name, selected, look, navigation }) {
+  const tone = selected ? "accentText" : "muted";
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      className={`min-h-[64px] items-center justify-center gap-0.5 active:opacity-60 ${look}`}
+    >
+      <Icon as={ICONS[name]} size={22} tone={tone} />
+      <Text
+        variant="caption"
+        weight={selected ? "bold" : "medium"}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Pressable>
+  );
+});
+
 export const TabBar = ({ state, navigation, insets }) => {
   const { role } = useBusiness();
   const layout = LAYOUTS[useWide() ? "rail" : "bar"];
@@ -38,30 +62,15 @@ export const TabBar = ({ state, navigation, insets }) => {
         className={`border border-border bg-bar ${layout.list}`}
         style={layout.clear(insets)}
       >
-        {tabs.map((route) => {
-          const selected = route === state.routes[state.index];
-          const tone = selected ? "accentText" : "muted";
-          return (
-            <Pressable
-              key={route.key}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route.name)}
-              className={`min-h-[64px] items-center justify-center gap-0.5 active:opacity-60 ${layout.tab}`}
-            >
-              <Icon as={ICONS[route.name]} size={22} tone={tone} />
-              <Text
-                variant="caption"
-                weight={selected ? "bold" : "medium"}
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {t(`common.tabs.${route.name}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {tabs.map(({ name }) => (
+          <Tab
+            key={name}
+            name={name}
+            selected={name === state.routes[state.index].name}
+            look={layout.tab}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { VIEW_ORDER } from "#core/views";
 
 const BY_CURSOR = {
@@ -14,12 +15,20 @@ const withEdge = (page, view) => {
   return { ...page, edge: page.nextCursor && { id: last.id, [field]: last[field] } };
 };
 
+/** A row that is fetched again and has not changed stays the same object, and is not drawn again. */
+const keepingKnownRows = (page, known) => {
+  const byId = new Map(known?.pages.flatMap(({ items }) => items.map((row) => [row.id, row])));
+  return { ...page, items: page.items.map((row) => replaceEqualDeep(byId.get(row.id), row)) };
+};
+
 export const viewQuery = ({ api, key, memberId }, view, { assignee, ...shared } = {}) => {
   const filters = view === "mine" ? { assignee, ...shared } : shared;
   return {
     queryKey: key("views", view, { memberId, ...filters }),
-    queryFn: async ({ pageParam: cursor }) =>
-      withEdge(await api.get("/conversations", { view, cursor, ...filters }), view),
+    queryFn: async ({ pageParam: cursor, client, queryKey }) => {
+      const page = await api.get("/conversations", { view, cursor, ...filters });
+      return withEdge(keepingKnownRows(page, client.getQueryData(queryKey)), view);
+    },
     ...BY_CURSOR,
   };
 };

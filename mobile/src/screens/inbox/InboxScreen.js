@@ -1,7 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { primeConversation } from "../../api/inbox/cache";
+import { Kept } from "../../components/Kept";
 import { NotificationOffer } from "../../components/notifications/NotificationOffer";
 import { SearchField } from "../../components/SearchField";
 import { Text } from "../../components/Text";
@@ -42,10 +43,15 @@ const Finder = ({ inbox: { view, counts, filters, typed, q, ...inbox } }) => (
 );
 
 /**
- * `onOpen({ conversationId, messageId })` shows a chat. Beside an open chat, `currentId` is its id,
- * and `onPutAway(ids)` asks for any of those chats to be hidden.
+ * `onOpen({ businessId, conversationId, messageId })` shows a chat. Beside an open chat, `currentId`
+ * is its id, and `onPutAway(ids)` asks for any of those chats to be hidden.
  */
-export const InboxScreen = ({ header: Header, currentId, onOpen, onPutAway }) => {
+export const InboxScreen = memo(function InboxScreen({
+  header: Header,
+  currentId,
+  onOpen,
+  onPutAway,
+}) {
   const queryClient = useQueryClient();
   const inbox = useInbox();
   const selection = useSelection(inbox.list.data);
@@ -63,7 +69,8 @@ export const InboxScreen = ({ header: Header, currentId, onOpen, onPutAway }) =>
   const open = useCallback(
     (chat) => {
       primeConversation(queryClient, chat);
-      onOpen({ conversationId: chat.id, messageId: chat.match?.messageId });
+      const { businessId, id: conversationId, match } = chat;
+      onOpen({ businessId, conversationId, messageId: match?.messageId });
     },
     [queryClient, onOpen],
   );
@@ -79,15 +86,17 @@ export const InboxScreen = ({ header: Header, currentId, onOpen, onPutAway }) =>
         <Finder inbox={inbox} />
       )}
       <ActiveFilters filters={inbox.filters} onChange={inbox.chooseFilters} />
-      <ConversationList
-        key={JSON.stringify([inbox.view, inbox.q, inbox.filters])}
-        inbox={inbox}
-        selection={selection}
-        currentId={currentId}
-        onOpen={open}
-        onAct={act}
-      />
+      <Kept name={inbox.q ? "search" : inbox.view}>
+        <ConversationList
+          key={JSON.stringify([inbox.q, inbox.filters])}
+          inbox={inbox}
+          selection={selection}
+          currentId={currentId}
+          onOpen={open}
+          onAct={act}
+        />
+      </Kept>
       {asking && <ChoiceSheet {...asking} onAct={act} onClose={stopAsking} />}
     </>
   );
-};
+});

@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { useWaited } from "../../components/ChatBadges";
@@ -30,23 +30,16 @@ const Status = ({ membership }) => {
   );
 };
 
-/** The Inbox's title, which opens the switcher. `end` holds the Inbox's own controls. */
-export const BusinessHeader = ({ end }) => {
+const Heading = memo(function Heading({ memberships, onPress }) {
   const { businessId, businessName } = useBusiness();
-  const { data: memberships = [], refetch } = useMemberships();
-  useNextWindows(memberships, refetch);
-  const [switching, setSwitching] = useState(false);
-  const open = () => setSwitching(true);
-  const close = useCallback(() => setSwitching(false), []);
   const roomy = useRoomy();
   const others = memberships.filter((each) => each.businessId !== businessId);
-
   return (
-    <View className={`flex-row items-center ${end ? "pr-1" : "pr-4"}`}>
+    <>
       <Pressable
         role="button"
         accessibilityHint={t("switcher.open")}
-        onPress={open}
+        onPress={onPress}
         className="flex-1 flex-row items-center gap-2.5 py-3 pl-4 pr-1 active:opacity-70"
       >
         {roomy && <Avatar name={businessName} size={40} square />}
@@ -60,7 +53,21 @@ export const BusinessHeader = ({ end }) => {
           <Status membership={memberships.find((each) => each.businessId === businessId)} />
         </View>
       </Pressable>
-      {others.length > 0 && <OthersButton others={others} onPress={open} />}
+      {others.length > 0 && <OthersButton others={others} onPress={onPress} />}
+    </>
+  );
+});
+
+/** The Inbox's title, which opens the switcher. `end` holds the Inbox's own controls. */
+export const BusinessHeader = ({ end }) => {
+  const { data: memberships = [], refetch } = useMemberships();
+  useNextWindows(memberships, refetch);
+  const [switching, setSwitching] = useState(false);
+  const open = useCallback(() => setSwitching(true), []);
+  const close = useCallback(() => setSwitching(false), []);
+  return (
+    <View className={`flex-row items-center ${end ? "pr-1" : "pr-4"}`}>
+      <Heading memberships={memberships} onPress={open} />
       {end}
       <Sheet open={switching} title={t("switcher.title")} onClose={close}>
         <BusinessList memberships={memberships} onLeave={close} />

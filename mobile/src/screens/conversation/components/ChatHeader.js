@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
@@ -62,7 +63,7 @@ const Identity = ({ conversation, onPress }) => {
   );
 };
 
-export const ChatHeader = ({ conversation, back }) => {
+export const ChatHeader = memo(function ChatHeader({ conversation, back }) {
   const navigation = useNavigation();
   const openContact = () =>
     navigation.navigate("ContactDetail", {
@@ -80,4 +81,4 @@ export const ChatHeader = ({ conversation, back }) => {
       )}
     </View>
   );
-};
+});

@@ -96,7 +96,8 @@ const MessageList = ({ thread: { query, markedId }, reading: { messages, paused,
       data={messages}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={Math.ceil(screenHeight / SHORTEST_ROW)}
+      // These stay drawn. While paused, newer rows join at the start and push those in view along.
+      initialNumToRender={(paused ? 2 : 1) * Math.ceil(screenHeight / SHORTEST_ROW)}
       windowSize={11}
       contentContainerStyle={{ paddingVertical: 8 }}
       keyboardShouldPersistTaps="handled"

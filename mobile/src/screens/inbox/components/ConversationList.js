@@ -47,7 +47,7 @@ export const ConversationList = ({ inbox, selection, currentId, onOpen: open, on
         onScrollBeginDrag={() => swipe(null)}
         initialNumToRender={8}
         maxToRenderPerBatch={4}
-        windowSize={7}
+        windowSize={5}
       />
     </View>
   );

@@ -1,9 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { LIMITS } from "#core/limits";
 import { Button, IconButton } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
+import { useIsShown } from "../../../components/Kept";
 import { Text } from "../../../components/Text";
+import { onBackPress } from "../../../device/backPress";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
@@ -23,10 +27,18 @@ const ActionTile = ({ name, disabled, onPress }) => (
   </Tile>
 );
 
+/** Selecting ends with Android's back button, or on leaving for another business. */
+const useEnding = (stop) => {
+  const [onTop, shown] = [useIsFocused(), useIsShown()];
+  useEffect(() => (onTop ? onBackPress(stop) : undefined), [onTop, stop]);
+  useEffect(() => void (shown || stop()), [shown, stop]);
+};
+
 /** As tall as the search field and the tabs that it replaces, so that no row moves. */
 export const SelectionBar = ({ selection: { chats, full, pickAll, stop }, onAct }) => {
   const business = useBusiness();
   const online = useOnline();
+  useEnding(stop);
   const names = chats.length > 0 ? actionsFor(chats, business) : BEFORE_ANY_IS_CHOSEN;
   return (
     <View>

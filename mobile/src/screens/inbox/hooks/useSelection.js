@@ -1,7 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import { LIMITS } from "#core/limits";
-import { onBackPress } from "../../../device/backPress";
 
 const MOST = LIMITS.bulkConversations;
 
@@ -13,8 +11,6 @@ export const useSelection = (rows = []) => {
   const [picked, setPicked] = useState(null);
   const active = picked !== null;
   const stop = useCallback(() => setPicked(null), []);
-  const onTop = useIsFocused();
-  useEffect(() => (active && onTop ? onBackPress(stop) : undefined), [active, onTop, stop]);
 
   const toggle = useCallback(
     (chat) =>
