@@ -1,5 +1,4 @@
 import { SECOND } from "#core/time";
-import { startServer } from "../server.js";
 import { serveOperations } from "./control.js";
 import { loadCommands } from "./program.js";
 
@@ -8,6 +7,8 @@ const LONGEST_STOP_MS = 60 * SECOND;
 
 /** Serves until SIGINT or SIGTERM, then drains. `onStop` closes whatever else the caller runs. */
 export const serveInForeground = async (app, { onStop } = {}) => {
+  // Loaded here, so that the commands that serve nothing start sooner.
+  const { startServer } = await import("../server.js");
   const server = await startServer(app).catch(async (error) => {
     await app.close();
     if (error.code !== "EADDRINUSE") throw error;

@@ -1,4 +1,3 @@
-import askForSecret from "@inquirer/password";
 import { InvalidArgumentError, Option } from "commander";
 import { id } from "#core/schemas/common";
 
@@ -18,10 +17,14 @@ export const businessOption = () =>
 export const given = (values) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
 
+const askForSecret = async (message) => {
+  const { default: ask } = await import("@inquirer/password");
+  return ask({ message }, { output: process.stderr });
+};
+
 /** From a setting or a prompt, as an argument would show in the process list. */
 export const readSecret = async (setting, message) => {
-  const ask = () =>
-    process.stdin.isTTY ? askForSecret({ message }, { output: process.stderr }) : "";
+  const ask = () => (process.stdin.isTTY ? askForSecret(message) : "");
   const secret = (process.env[setting] || (await ask())).trim();
   if (!secret) throw new Error(`Set ${setting}, or run this in a terminal to be asked for it.`);
   return secret;

@@ -1,4 +1,3 @@
-import { createTransport } from "nodemailer";
 import { conflict, notFound } from "#core/refusal";
 import { HOUR, SECOND } from "#core/time";
 import { findUserByEmail } from "../repositories/users.js";
@@ -41,6 +40,7 @@ export const mailResetLink = async (app, email) => {
   if (!user) return;
   const { smtpUrl, mailFrom, publicUrl } = app.config;
   const link = await createPasswordLink(app, user.id, EMAILED_LINK_MS);
+  const { createTransport } = await import("nodemailer");
   await createTransport({
     url: smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -71,7 +71,7 @@ export const send = async (app, { message, conversation }) => {
 
   // A broken link before the last byte means that nothing went out; after it, nobody knows.
   let handedOver = false;
-  const transport = smtpTransport(connection).use("stream", (mail, done) => {
+  const transport = (await smtpTransport(connection)).use("stream", (mail, done) => {
     mail.message.processFunc((bytes) => bytes.on("end", () => (handedOver = true)));
     done();
   });

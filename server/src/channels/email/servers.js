@@ -1,5 +1,4 @@
-import { ImapFlow } from "imapflow";
-import nodemailer from "nodemailer";
+// The mail libraries load on first use, so that commands start sooner.
 import { MINUTE, SECOND } from "#core/time";
 
 const USUAL_PORTS = { "imap:": 143, "imaps:": 993, "smtp:": 587, "smtps:": 465 };
@@ -18,7 +17,8 @@ const serverAt = (address) => {
   };
 };
 
-export const imapClient = ({ settings, secrets }) => {
+export const imapClient = async ({ settings, secrets }) => {
+  const { ImapFlow } = await import("imapflow");
   const { mustUpgrade, ...server } = serverAt(settings.imap);
   const client = new ImapFlow({
     ...server,
@@ -34,9 +34,10 @@ export const imapClient = ({ settings, secrets }) => {
   return client.on("error", () => {});
 };
 
-export const smtpTransport = ({ settings, secrets }) => {
+export const smtpTransport = async ({ settings, secrets }) => {
+  const { createTransport } = await import("nodemailer");
   const { mustUpgrade, ...server } = serverAt(settings.smtp);
-  return nodemailer.createTransport({
+  return createTransport({
     ...server,
     requireTLS: mustUpgrade,
     ignoreTLS: !mustUpgrade,

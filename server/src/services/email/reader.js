@@ -47,7 +47,8 @@ const catchUp = async (app, { businessId, settings }, client) => {
 
 /** Reads for as long as one connection lasts. */
 const readConnected = async (app, connection, signal, onCaughtUp) => {
-  const client = imapClient(connection);
+  const client = await imapClient(connection);
+  if (signal.aborted) return;
   const wakes = new EventEmitter();
   const wake = () => wakes.emit("wake");
   const close = () => client.close();

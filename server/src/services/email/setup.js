@@ -18,7 +18,7 @@ const refusedBy = (server) => (error) => {
 };
 
 const inboxPosition = async (connection) => {
-  const client = imapClient(connection);
+  const client = await imapClient(connection);
   try {
     await client.connect();
     const { uidValidity, uidNext } = await client.mailboxOpen("INBOX", { readOnly: true });
@@ -32,7 +32,7 @@ const inboxPosition = async (connection) => {
 export const checkMailbox = async (connection) => {
   const { imap, smtp } = connection.settings;
   const position = await inboxPosition(connection).catch(refusedBy(imap));
-  await smtpTransport(connection).verify().catch(refusedBy(smtp));
+  await (await smtpTransport(connection)).verify().catch(refusedBy(smtp));
   return position;
 };
 
