@@ -5,8 +5,11 @@ const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLo
 /** SQL for writing the given fields of many rows through one JSON parameter. */
 export const columnSet = (table, fields) => {
   const columns = fields.map(snakeCase);
-  const toRecord = (row) =>
-    Object.fromEntries(fields.map((field, at) => [columns[at], row[field]]));
+  const toRecord = (row) => {
+    const record = {};
+    for (let at = 0; at < fields.length; at++) record[columns[at]] = row[fields[at]];
+    return record;
+  };
   return {
     list: sql.raw(columns.join(", ")),
     assignFrom: (alias) => sql.raw(columns.map((name) => `${name} = ${alias}.${name}`).join(", ")),

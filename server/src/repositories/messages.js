@@ -11,8 +11,11 @@ export const PUBLIC_MESSAGE_FIELDS = [
 export const MESSAGE_FIELDS = [...PUBLIC_MESSAGE_FIELDS, "externalId", "delivery", "sendAfter"];
 
 /** A message as the API gives it. */
-export const publicMessage = (message) =>
-  Object.fromEntries(PUBLIC_MESSAGE_FIELDS.map((field) => [field, message[field]]));
+export const publicMessage = (message) => {
+  const shown = {};
+  for (const field of PUBLIC_MESSAGE_FIELDS) shown[field] = message[field];
+  return shown;
+};
 
 const messages = (db) => db.selectFrom("messages").select(MESSAGE_FIELDS);
 

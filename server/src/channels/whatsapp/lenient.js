@@ -9,6 +9,7 @@ export const ifValid = (schema) => schema.optional().catch(undefined);
 export const validOnes = (schema) =>
   z
     .array(ifValid(schema))
+    .default([])
     .catch([])
     .transform((items) => items.filter(Boolean));
 

@@ -41,7 +41,13 @@ export class LockedChat {
   }
 
   get changed() {
-    return this.#touched || !isDeepStrictEqual(this.before, this.conversation);
+    const { before, conversation } = this;
+    // A new message spares most commits the deep comparison.
+    return (
+      this.#touched ||
+      before.lastSeq !== conversation.lastSeq ||
+      !isDeepStrictEqual(before, conversation)
+    );
   }
 
   /** Announces the conversation although its own row is the same, as after a contact's change. */
