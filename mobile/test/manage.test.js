@@ -6,13 +6,7 @@ const server = withServer();
 it("adds a contact, edits it, sends it a campaign and reports the message", async () => {
   const { business, ana } = await server.call("addTeam");
   const fields = { name: "winter_sale" };
-  await server.call(
-    "run",
-    require.resolve("./support/manage.mjs"),
-    "addTemplate",
-    business,
-    fields,
-  );
+  await server.call("run", require.resolve("./support/manage.mjs"), "approve", business, fields);
   await launchAs(server, ana);
 
   await press("Contacts", "tab");

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { launchAs, press, type, withServer } from "./support/app";
 
 const server = withServer();
-const run = (...args) => server.call("run", require.resolve("./support/templates.mjs"), ...args);
+const run = (...args) => server.call("run", require.resolve("./support/manage.mjs"), ...args);
 
 it("submits a template from the editor, and sends an approved one outside the window", async () => {
   const { business, ana } = await server.call("addTeam");

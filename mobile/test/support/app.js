@@ -37,8 +37,9 @@ export const withServer = () => {
   return server;
 };
 
+/** Waits until it is enabled, as a press on a disabled control is silently ignored. */
 export const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
