@@ -128,24 +128,29 @@ describe("offline", { skip }, () => {
     await untilSaved(page, "Second draft");
   });
 
+  // Spelled out, so that a change to the stored shape fails here until it has a migration.
   it("loads the drafts and the queue of format 1", async () => {
     const { page, ana, chat, business, path } = await openChat(stage);
     await page.goto(`${stage.world.url}/health`);
-    const queued = (body) => ({
-      ...{ clientId: randomUUID(), businessId: business.id, conversationId: chat.id },
-      ...{ direction: "out", body, authorName: "Ana Martins", createdAt: chat.lastMessageAt },
-    });
-    const _persist = JSON.stringify({ version: 1, rehydrated: true });
-    const slices = {
-      outbox: { sends: JSON.stringify(["One", "Two", "Three"].map(queued)), _persist },
-      drafts: { [business.id]: JSON.stringify({ [chat.id]: "An old draft" }), _persist },
-    };
+    const queued = (body, order, clientId = randomUUID()) => [
+      `outbox/${clientId}`,
+      {
+        ...{ clientId, order, businessId: business.id, conversationId: chat.id },
+        ...{ direction: "out", body, authorName: "Ana Martins", createdAt: chat.lastMessageAt },
+      },
+    ];
+    const records = [
+      queued("Three", 3),
+      queued("One", 1),
+      queued("Two", 2),
+      [`drafts/${business.id}/${chat.id}`, "An old draft"],
+    ];
     await page.evaluate(
       ([userId, all]) => {
-        for (const [name, slice] of Object.entries(all))
-          localStorage.setItem(`persist:account:${userId}:${name}`, JSON.stringify(slice));
+        for (const [key, record] of all)
+          localStorage.setItem(`persist:account:${userId}:${key}`, JSON.stringify(record));
       },
-      [ana.userId, slices],
+      [ana.userId, records],
     );
     await page.goto(stage.world.url + path);
     await untilReplies(ana, chat, ["One", "Two", "Three"]);

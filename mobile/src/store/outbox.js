@@ -71,14 +71,7 @@ const slice = createSlice({
 });
 
 const records = {
-  // Format 1 had only the list's own order.
-  split: ({ sends }) =>
-    Object.fromEntries(
-      sends.map((send, index) => [
-        send.clientId,
-        send.order ? send : { ...send, order: index + 1 },
-      ]),
-    ),
+  split: ({ sends }) => Object.fromEntries(sends.map((send) => [send.clientId, send])),
   join: (byId) => ({
     sends: Object.values(byId).sort(
       (a, b) => a.order - b.order || (a.clientId < b.clientId ? -1 : 1),

@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getStoredState } from "redux-persist";
 
 const CACHE_RECORD = /^persist:account:[^:]+:cache\//;
 
@@ -31,8 +30,7 @@ const parseRecord = (text) => {
  * gives way when the storage is full, and does not follow other tabs.
  */
 export const createRecordStorage = (key, { split, join, disposable }, currentState) => {
-  const wholeKey = `persist:${key}`;
-  const prefix = `${wholeKey}/`;
+  const prefix = `persist:${key}/`;
   const isOurs = (storageKey) => storageKey.startsWith(prefix);
   const saved = new Map();
   let writing = Promise.resolve();
@@ -63,18 +61,8 @@ export const createRecordStorage = (key, { split, join, disposable }, currentSta
     await writeLatest();
   };
 
-  /** Format 1 held a whole slice under one key. */
-  const adoptWholeSlice = async () => {
-    const whole = await getStoredState({ key, storage: AsyncStorage });
-    if (!whole) return;
-    await write(split(whole));
-    await AsyncStorage.removeItem(wholeKey);
-  };
-
   return {
     getItem: async () => {
-      await adoptWholeSlice().catch(reportFailure);
-      saved.clear();
       const keys = await keysWhere(isOurs);
       for (const [storageKey, text] of keys.length > 0 ? await AsyncStorage.multiGet(keys) : []) {
         const record = parseRecord(text);
