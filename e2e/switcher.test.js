@@ -76,6 +76,17 @@ describe("the switcher", { skip }, () => {
     await page.waitForURL(`**/chat/${closing.id}`);
   });
 
+  it("stays in the business that I switched to when the page is reloaded", async () => {
+    const { a, b } = await twoBusinesses();
+    const page = await stage.open(a.ana, { path: `/b/${a.business.id}/inbox` });
+    for (const { business } of [b, a]) {
+      await switchTo(page, business.name);
+      await page.waitForURL(`**/b/${business.id}/inbox`);
+      await page.reload();
+      await title(page, business.name).waitFor();
+    }
+  });
+
   it("never shows A's slow answer in B, keeps each one's view, and reopens in B", async () => {
     const { a, b } = await twoBusinesses();
     await a.receive(newCustomer("Lena Fischer"), "Is the frame in?");

@@ -26,7 +26,8 @@ export const openPendingPlace = () => pendingPlace && openPlace(pendingPlace);
  */
 export const switchBusiness = (businessId) => {
   const [{ key, state }] = navigationRef.getRootState().routes;
-  const inbox = state.routes.find(({ name }) => name === "Inbox");
+  // A route remembers the link that opened it, which would keep the old business in the address.
+  const { path: _, ...inbox } = state.routes.find(({ name }) => name === "Inbox");
   const tabs = { key, name: "Tabs", params: { businessId }, state: { routes: [inbox] } };
   navigationRef.resetRoot({ routes: [tabs] });
 };
