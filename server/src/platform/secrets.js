@@ -4,8 +4,11 @@ export const randomToken = () => crypto.randomBytes(32).toString("base64url");
 
 export const hashToken = (token) => crypto.createHash("sha256").update(token).digest("base64url");
 
-export const sameSecret = (a, b) =>
-  crypto.timingSafeEqual(Buffer.from(hashToken(a)), Buffer.from(hashToken(b)));
+/** Only the length can be told from the time taken, and each kind of secret has one length. */
+export const sameSecret = (given, right) => {
+  const [a, b] = [Buffer.from(given), Buffer.from(right)];
+  return a.length === b.length && crypto.timingSafeEqual(a, b);
+};
 
 /** Every key of the installation derives from its master key. */
 export const secretsFrom = (masterKey) => {
