@@ -43,7 +43,3 @@ export const compareInView = (view) => {
   const sign = direction === "asc" ? 1 : -1;
   return (a, b) => sign * (compareText(a[field], b[field]) || compareText(a.id, b.id));
 };
-
-/** Whether a chat adds to its business's unread count in the switcher. */
-export const needsAttentionOf = ({ listed, status, unreadCount, assigneeId }, memberId) =>
-  listed && status === "open" && unreadCount > 0 && (assigneeId ?? memberId) === memberId;

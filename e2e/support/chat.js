@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { ingest } from "../../server/src/services/chats/ingest.js";
+import { ingest } from "../../server/test/support/ingest.js";
 import { newCustomer } from "../../server/test/support/world.js";
 
 export const button = (within, name) => within.getByRole("button", { name, exact: true });

@@ -46,6 +46,14 @@ describe("a mailbox on Dovecot", { skip: skipWithout(dovecot, "Dovecot") }, () =
     await until(async () => (await team.ana.thread(chat))[0].body === "Thanks");
   });
 
+  it("counts a wait from when the mailbox got the email", async () => {
+    const friday = new Date("2021-06-04T16:00:00Z");
+    await imap.deliver(address, { from, subject: "Late", text: "Hi" }, friday);
+    await arrival("Late");
+    const [{ subject, waitingSince }] = await team.ana.view("waiting");
+    assert.deepEqual([subject, waitingSince], ["Late", friday.toISOString()]);
+  });
+
   it("moves past an email that cannot be read", async () => {
     await imap.deliver(address, Buffer.from("no headers at all\r\n"));
     await write("Next");

@@ -5,13 +5,15 @@ import { EVENTS } from "#core/events";
 import { replyWindow } from "#core/replyWindow";
 import { DAY, HOUR, MINUTE, toIso } from "#core/time";
 import { mostUrgentChatId } from "#core/urgency";
-import { needsAttentionOf } from "#core/views";
 import { TOPICS } from "../src/platform/bus.js";
-import { ingest } from "../src/services/chats/ingest.js";
 import { markChannel } from "../src/services/connections.js";
 import { changeMember, removeMember } from "../src/services/team.js";
+import { ingest } from "./support/ingest.js";
 import { until } from "./support/until.js";
 import { newCustomer, startWorld } from "./support/world.js";
+
+const needsAttentionOf = ({ listed, status, unreadCount, assigneeId }, memberId) =>
+  listed && status === "open" && unreadCount > 0 && (assigneeId ?? memberId) === memberId;
 
 let world;
 before(async () => (world = await startWorld()));

@@ -5,8 +5,8 @@ import path from "node:path";
 import { after, before, describe, it } from "node:test";
 import { findConnection } from "../src/services/connections.js";
 import { addBusiness } from "../src/services/team.js";
-import { ingest } from "../src/services/chats/ingest.js";
 import { insertTemplate } from "../src/repositories/templates.js";
+import { ingest } from "./support/ingest.js";
 import { until } from "./support/until.js";
 import { startWorld } from "./support/world.js";
 

@@ -7,7 +7,10 @@ export const CONTACT_FIELDS = [
   ...["tags", "notes", "optedOut", "createdAt"],
 ];
 
-const INSERTED = columnSet("contacts", [...CONTACT_FIELDS, "namedByTeam", "searchText"]);
+const INSERTED = columnSet("contacts", [
+  ...CONTACT_FIELDS,
+  ...["namedByTeam", "typedEmail", "searchText"],
+]);
 
 const DEFAULTS = { tags: [], notes: "", optedOut: false, namedByTeam: false };
 

@@ -46,6 +46,7 @@ export const readEmail = async (source, keepAttachment) => {
   const { headers, attachments } = parts;
   if (!headers?.has?.("from")) throw new UnreadableEmail("it names no sender");
   const from = firstAddress(headers.get("from"));
+  const replyTo = firstAddress(headers.get("reply-to"));
   const subject = shorten(
     String(headers.get("subject") ?? "")
       .replace(/\s+/g, " ")
@@ -64,7 +65,7 @@ export const readEmail = async (source, keepAttachment) => {
       ...mailIdsIn(headers.get("references")).reverse(),
     ].slice(0, MOST_PARENTS),
     from,
-    replyAddress: firstAddress(headers.get("reply-to")).address ?? from.address,
+    replyTo: replyTo.address ? replyTo : from,
     subject,
     fullText,
     body: foldedText(fullText, subject),

@@ -5,7 +5,6 @@ import { updateContact } from "../../repositories/contacts.js";
 import { claimFiles } from "../../repositories/files.js";
 import { findMessagesByIds } from "../../repositories/messages.js";
 import { resolveSenders } from "./senders.js";
-import { sharingCommits } from "./sharingCommits.js";
 
 const withoutRepeats = async (tx, businessId, arrivals) => {
   const externalIds = arrivals.map(({ message }) => message.externalId);
@@ -42,17 +41,24 @@ const keepFiles = async (tx, chat, { attachments }) => {
   if (fileIds.length > 0) await claimFiles(tx, chat.conversation, fileIds);
 };
 
-/** Stores a message in a chat that its channel has already found and locked, unless a repeat. */
-export const storeInChat = async ({ tx, now }, chat, message) => {
+/** Stores an arrival in a chat that its channel has already found and locked, unless a repeat. */
+export const storeInChat = async ({ tx, now }, chat, given) => {
   const { businessId, contact } = chat.conversation;
-  const [arrival] = await withoutRepeats(tx, businessId, [{ message }]);
+  const [arrival] = await withoutRepeats(tx, businessId, [given]);
   if (!arrival) return null;
   await applyOptOuts(tx, [arrival], [contact]);
-  await keepFiles(tx, chat, message);
+  await keepFiles(tx, chat, arrival.message);
   return addToChat(chat, arrival, now);
 };
 
-/** `ingest` inside a caller's own transaction. Gives `{ arrival, chat, message }` for each new one. */
+/**
+ * Gives `{ arrival, chat, message }` for each arrival that is new. Every channel produces:
+ *
+ *     { channel, sender, threadKey?, subject?, sentAt?, message: { externalId, body, … } }
+ *
+ * `sender` is described in senders.js. A contact has one chat for each `threadKey` on a channel.
+ * `message` holds message fields; an `externalId` that is already stored is skipped.
+ */
 export const storeArrivals = async (work, businessId, given) => {
   const { tx, now } = work;
   const filled = given.map((item) => ({ ...item, message: { direction: "in", ...item.message } }));
@@ -81,13 +87,3 @@ export const storeArrivals = async (work, businessId, given) => {
   for (const { chat, message } of stored) await keepFiles(tx, chat, message);
   return stored;
 };
-
-/**
- * `ingest(app, businessId, arrivals)` resolves once all are durable. Every channel produces:
- *
- *     { channel, sender, threadKey?, subject?, sentAt?, message: { externalId, body, … } }
- *
- * `sender` is described in senders.js. A contact has one chat for each `threadKey` on a channel.
- * `message` holds message fields; an `externalId` that is already stored is skipped.
- */
-export const ingest = sharingCommits(storeArrivals);

@@ -15,9 +15,9 @@ const newsAbout = (contact, { name, phones = [] }, isFree) => ({
 });
 
 /**
- * The contact for each sender, made if need be. A sender is `{ keys, phones, email, name,
- * fallbackName }`: its ids on the channel, best first; the spellings of its number, the one to
- * store first; and an address only if the channel received from it.
+ * The contact for each sender, made if need be. A sender is `{ keys, phones, email,
+ * typedEmail, name, fallbackName }`: its ids on the channel, best first; the spellings of its
+ * number, the one to store first; and an `email` only if the channel received from it.
  */
 export const resolveSenders = async ({ tx, now }, businessId, given) => {
   const senders = given.map(({ name, ...sender }) => ({
@@ -56,7 +56,8 @@ export const resolveSenders = async ({ tx, now }, businessId, given) => {
       businessId,
       name,
       phone,
-      email: sender.email,
+      email: sender.email ?? sender.typedEmail,
+      typedEmail: sender.typedEmail,
       createdAt: toIso(now),
     };
     for (const address of addressesOf(sender)) byAddress.set(address, contact);

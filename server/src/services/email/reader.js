@@ -35,8 +35,9 @@ const catchUp = async (app, { businessId, settings }, client) => {
   const { rebuilt, unread } = await listUnread(client, await findMailbox(app.db, businessId));
   for (const { uid, internalDate } of unread) {
     const { content } = await client.download(uid, undefined, { ...BY_UID, chunkSize: 2 ** 20 });
-    const origin = `number ${uid} in ${settings.address}, received ${toIso(internalDate)}`;
-    if (content) await receiveEmail(app, businessId, content, origin);
+    const receivedAt = toIso(internalDate);
+    const origin = `number ${uid} in ${settings.address}, received ${receivedAt}`;
+    if (content) await receiveEmail(app, businessId, content, origin, receivedAt);
     // With no content it was deleted meanwhile, unless the link has gone.
     else if (!client.usable) throw new Error("the mailbox's link closed");
     if (!rebuilt) await advanceMailbox(app.db, businessId, { lastUid: uid });

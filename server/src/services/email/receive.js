@@ -5,19 +5,31 @@ import { externalIdOf, ownMessageId } from "../../channels/email/ids.js";
 import { readEmail } from "../../channels/email/inbound.js";
 import { UnreadableEmail } from "../../channels/email/parts.js";
 import { findConversation } from "../../repositories/conversations.js";
-import { findContactsByKeys } from "../../repositories/identities.js";
+import { listIdentityKeys } from "../../repositories/identities.js";
 import { findMessage, findMessagesByIds } from "../../repositories/messages.js";
 import { storeArrivals, storeInChat } from "../chats/ingest.js";
 import { applyReport } from "../chats/statuses.js";
 import { changeChats } from "../chats/work.js";
 import { discardFiles, storeFile } from "../files.js";
 
-const senderOf = ({ address, name }) => ({
+const directSender = ({ address, name }) => ({
   keys: [`email:${address ?? "unknown"}`],
   email: address,
   name: address && name,
   fallbackName: address ?? "Unknown sender",
 });
+
+/** A form mailer writes for many people from one address. Its Reply-To is what each one typed. */
+const senderOf = ({ from, replyTo = from, automatic }) => {
+  const direct = directSender(from);
+  if (automatic || replyTo.address === from.address) return direct;
+  return {
+    keys: [`${direct.keys[0]} ${replyTo.address}`],
+    typedEmail: replyTo.address,
+    name: replyTo.name || from.name,
+    fallbackName: replyTo.address,
+  };
+};
 
 const messageOf = ({ mailId, digest, subject, body, fullText, attachments, automatic }) => {
   const hasFullText = body !== fullText;
@@ -32,6 +44,8 @@ const messageOf = ({ mailId, digest, subject, body, fullText, attachments, autom
     delivery: { mailId, ...(hasFullText && { fullText }) },
   };
 };
+
+const arrivalOf = (email) => ({ sentAt: email.receivedAt, message: messageOf(email) });
 
 /** The stored message for each of these Message-IDs that the business knows, in their order. */
 const findByMailIds = async (tx, businessId, mailIds) => {
@@ -53,14 +67,16 @@ const findByMailIds = async (tx, businessId, mailIds) => {
 };
 
 // From can be forged and mail gets forwarded, so headers alone do not let a stranger in.
-const findThread = async (tx, businessId, { parentIds, from }) => {
+const findThread = async (tx, businessId, email) => {
+  const { parentIds, from } = email;
   const parents = from.address ? await findByMailIds(tx, businessId, parentIds) : [];
-  if (parents.length === 0) return null;
-  const [known] = await findContactsByKeys(tx, businessId, senderOf(from).keys);
+  // Someone who gave a Reply-To at first may go on without one.
+  const isSendersKey = (key) => `${key} `.startsWith(`${senderOf(email).keys[0]} `);
   for (const id of new Set(parents.map(({ conversationId }) => conversationId))) {
     const { channel, contact, details } = await findConversation(tx, businessId, id);
     const isItsContact =
-      contact.id === known?.id || [contact.email, details.replyAddress].includes(from.address);
+      [contact.email, details.replyAddress].includes(from.address) ||
+      (await listIdentityKeys(tx, contact.id)).some(isSendersKey);
     if (channel === "email" && isItsContact) return id;
   }
   return null;
@@ -71,7 +87,7 @@ const storeBounce = async (work, businessId, email) => {
   const [ours] = mailId ? await findByMailIds(work.tx, businessId, [mailId]) : [];
   if (!ours) return null;
   const chat = await work.lock(businessId, ours.conversationId);
-  const message = await storeInChat(work, chat, messageOf(email));
+  const message = await storeInChat(work, chat, arrivalOf(email));
   if (message && failed) {
     await applyReport(work.tx, chat, await findMessage(work.tx, ours.conversationId, ours.id), {
       status: "failed",
@@ -87,12 +103,13 @@ const storeInThread = async (work, businessId, email) => {
   const conversationId = await findThread(work.tx, businessId, email);
   if (!conversationId) return null;
   const chat = await work.lock(businessId, conversationId);
-  return { chat, message: await storeInChat(work, chat, messageOf(email)) };
+  return { chat, message: await storeInChat(work, chat, arrivalOf(email)) };
 };
 
-const startThread = async (work, businessId, { from, subject }, message) => {
+const startThread = async (work, businessId, email, arrival = arrivalOf(email)) => {
+  const threadKey = arrival.message.externalId;
   const [stored] = await storeArrivals(work, businessId, [
-    { channel: "email", sender: senderOf(from), subject, threadKey: message.externalId, message },
+    { ...arrival, channel: "email", sender: senderOf(email), subject: email.subject, threadKey },
   ]);
   // A robot's answer to mail that was not ours asks for nobody, but can still be found.
   if (stored?.message.passive) stored.chat.set({ listed: true, status: "closed" });
@@ -106,23 +123,26 @@ const store = async (work, businessId, email) => {
   const { chat, message } =
     (email.bounce && (await storeBounce(work, businessId, email))) ??
     (await storeInThread(work, businessId, email)) ??
-    (await startThread(work, businessId, email, messageOf(email)));
+    (await startThread(work, businessId, email));
   if (message && !message.passive) {
-    chat.set({ details: { ...chat.conversation.details, replyAddress: email.replyAddress } });
+    chat.set({ details: { ...chat.conversation.details, replyAddress: email.replyTo.address } });
   }
   return message;
 };
 
-const recordUnreadable = (app, businessId, origin, reason) =>
+const recordUnreadable = (app, businessId, { origin, receivedAt, reason }) =>
   changeChats(app, (work) =>
     startThread(
       work,
       businessId,
       { from: {}, subject: "An email could not be read" },
       storableDeep({
-        kind: "unsupported",
-        externalId: externalIdOf(origin),
-        body: `An email could not be read here, because ${reason}. It is ${origin}.`,
+        sentAt: receivedAt,
+        message: {
+          kind: "unsupported",
+          externalId: externalIdOf(origin),
+          body: `An email could not be read here, because ${reason}. It is ${origin}.`,
+        },
       }),
     ),
   );
@@ -135,18 +155,20 @@ const keepAttachment = (app, businessId) => (file) =>
 
 /**
  * Takes in one email, and says "stored", "repeated" or "unreadable". `origin` tells a person where
- * to find one that cannot be read. It throws only for what a later try may get past.
+ * to find one that cannot be read, and `receivedAt` when the mailbox got it. It throws only for
+ * what a later try may get past.
  */
-export const receiveEmail = async (app, businessId, source, origin) => {
+export const receiveEmail = async (app, businessId, source, origin, receivedAt) => {
   let email;
   try {
     email = storableDeep(await readEmail(source, keepAttachment(app, businessId)));
   } catch (error) {
     if (!(error instanceof UnreadableEmail)) throw error;
-    await recordUnreadable(app, businessId, origin, error.message);
+    await recordUnreadable(app, businessId, { origin, receivedAt, reason: error.message });
     return "unreadable";
   }
-  if (await changeChats(app, (work) => store(work, businessId, email))) return "stored";
+  if (await changeChats(app, (work) => store(work, businessId, { ...email, receivedAt })))
+    return "stored";
   await discardFiles(
     app,
     email.attachments.filter(({ id }) => id),
