@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, it } from "node:test";
 import { HOUR, SECOND, toIso } from "#core/time";
-import { ingest } from "../src/services/chats/ingest.js";
+import { ingest } from "./support/ingest.js";
 import { newCustomer, startWorld } from "./support/world.js";
 
 let world, team;
@@ -42,6 +42,11 @@ it("finds words in scripts without spaces", () =>
 
 it("treats pattern and query syntax as plain text", () =>
   assertFinds([], ["%", "_", "\\", "'", "!x & (y:*"]));
+
+it("finds nothing for the lone accent that a dead key types", async () => {
+  await assertFinds([], ["´", "¨", "˜ ´"]);
+  assert.deepEqual((await team.ana.api.get(`/contacts?q=${encodeURIComponent("´")}`)).items, []);
+});
 
 it("pages through contacts, then messages, showing each chat once", async () => {
   const named = [];

@@ -20,12 +20,13 @@ export const indexedWords = ({ businessId, direction, campaignId, body, attachme
   return marked(businessId, text).slice(0, MOST_INDEXED_WORDS).join(" ");
 };
 
-/** Whether the contact `p` matches what was typed. */
-export const contactMatches = (query) =>
-  sql.join(
-    contactSearchTerms(query).map((term) => sql`p.search_text like ${containing(term)}`),
-    sql` and `,
+/** Whether the contact `p` matches what was typed. A lone accent leaves nothing to match. */
+export const contactMatches = (query) => {
+  const terms = contactSearchTerms(query).map(
+    (term) => sql`p.search_text like ${containing(term)}`,
   );
+  return terms.length > 0 ? sql.join(terms, sql` and `) : sql`false`;
+};
 
 const ofAssignee = ({ assignee, memberId }) => {
   if (!assignee || assignee === "everyone") return sql`true`;
