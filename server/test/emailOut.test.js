@@ -68,6 +68,43 @@ it("joins a thread by References, but never a stranger and never by subject", as
   assert.equal((await team.ana.view("waiting")).length, 3);
 });
 
+it("keeps apart the people for whom one form mailer writes", async () => {
+  const through = (name) => ({
+    from: `${name} <forms@shop.example>`,
+    replyTo: `${name}@example.com`,
+  });
+  const team = await askedTeam(through("Lena"));
+  const omar = await team.ana.api.post("/contacts", {
+    name: "Omar Aziz",
+    email: "omar@example.com",
+  });
+  await team.mail({ ...through("Omar"), inReplyTo: "<q@x>", text: "Me too" });
+  await team.mail({ ...through("Lena"), inReplyTo: "<q@x>", text: "In blue" });
+  await team.mail({ from: "lena@example.com", inReplyTo: "<q@x>", text: "Or red" });
+
+  const contacts = (await team.ana.view("waiting")).map(({ contact }) => contact);
+  assert.deepEqual(
+    contacts.map(({ name, email }) => `${name} ${email}`),
+    ["Lena lena@example.com", "Omar omar@example.com"],
+  );
+  assert.notEqual(contacts[1].id, omar.id);
+  const bodies = (await team.ana.thread(team.chat)).map(({ body }) => body);
+  assert.deepEqual(bodies, ["Or red", "In blue", "Hi"]);
+});
+
+it("keeps the thread of someone who goes on without their Reply-To", async () => {
+  const team = await askedTeam({ replyTo: "home@example.com" });
+  await team.mail({ from, inReplyTo: "<q@x>", text: "From my phone" });
+  assert.equal((await team.ana.thread(team.chat))[0].body, "From my phone");
+});
+
+it("writes to a contact's corrected address", async () => {
+  const team = await askedTeam({ replyTo: "zeo@example.org" });
+  await team.ana.api.patch(`/contacts/${team.chat.contactId}`, { email: "zoe@example.org" });
+  await team.reply(team.chat, "Ready.");
+  assert.deepEqual(smtp.sent.at(-1).recipients, ["zoe@example.org"]);
+});
+
 it("stays closed for an out-of-office and a delay, and fails the reply on a bounce", async () => {
   const team = await askedTeam();
   const { ana, chat } = team;

@@ -87,12 +87,17 @@ export const changeContact = (app, businessId, id, fields) =>
       ),
     );
     await refuseDuplicate(tx, contact, changes);
-    if (changes.phone) await forgetOtherNumbers(tx, id, changes.phone);
+    if ("phone" in changes) await forgetOtherNumbers(tx, id, changes.phone);
     const changed = await stored.updateContact(tx, contact, {
       ...changes,
       ...(changes.name && { namedByTeam: true }),
     });
     const chats = work.adopt(await lockConversationsOfContacts(tx, businessId, [id]));
-    chats.forEach((chat) => chat.touch());
+    for (const chat of chats) {
+      chat.touch();
+      const { details } = chat.conversation;
+      if (changes.email && details.replyAddress === contact.email)
+        chat.set({ details: { ...details, replyAddress: changes.email } });
+    }
     return changed;
   });

@@ -14,11 +14,11 @@ export const spellingsOf = (phone) => {
 export const isOnWhatsApp = async (db, { id, phone }) =>
   Boolean(recipientOf(await listIdentityKeys(db, id), phone));
 
-/** Sends prefer the ids that a customer wrote from, so those of another number must go. */
+/** Sends prefer the ids that a customer wrote from, so they go when the number does. */
 export const forgetOtherNumbers = async (tx, contactId, phone) => {
   const keys = await listIdentityKeys(tx, contactId);
   const { to: wroteFrom } = recipientOf(keys) ?? {};
-  if (!wroteFrom || spellingsOf(phone).phones.includes(wroteFrom)) return;
+  if (!wroteFrom || (phone && spellingsOf(phone).phones.includes(wroteFrom))) return;
   const whatsappKeys = keys.filter((key) => recipientOf([key]));
   await deleteIdentities(tx, contactId, whatsappKeys);
 };
