@@ -184,6 +184,18 @@ describe("campaigns, on a clock that only the test moves", () => {
     assert.equal((await ana.api.call("POST", `/campaigns/${last.id}/cancel`)).status, 409);
   });
 
+  it("stops at a refusal that comes after its send was accepted", async () => {
+    const { whatsapp, confirm, once, sent, contacts } = await setUp(world, 50);
+    whatsapp.failures.push(...Array(20).fill(131042));
+    const campaign = await confirm();
+    const ended = await once(campaign, { status: "failed", recipientCount: 20, failed: 20 });
+    assert.match(ended.problem, /payment method/);
+    const next = await confirm({ audienceType: "picked", contactIds: [contacts[0].id] });
+    await ticking(once(next, { status: "done" }));
+    await once(campaign, { status: "failed", problem: ended.problem });
+    assert.equal(sum(sent()), 1);
+  });
+
   it("pauses when throttled, and withdraws what waits if it is cancelled then", async () => {
     const { ana, whatsapp, contacts, confirm, once, sent } = await setUp(world, 1);
     whatsapp.refusals.push(130429);

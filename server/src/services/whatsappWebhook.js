@@ -3,6 +3,7 @@ import { storableDeep } from "#core/text";
 import { isAccessProblem } from "../channels/whatsapp/failures.js";
 import { readUpdates } from "../channels/whatsapp/inbound.js";
 import { isSignedWith } from "../channels/whatsapp/signature.js";
+import { failCampaignOf } from "./campaigns/campaigns.js";
 import { amendMessages } from "./chats/amendments.js";
 import { storeArrivals } from "./chats/ingest.js";
 import { addQuotes } from "./chats/quotes.js";
@@ -58,6 +59,8 @@ const store = async (app, { businessId, problem: before }, updates) => {
   await takeInAround(app, businessId, all("arrivals"), all("moves"));
   await amendMessages(app, businessId, all("amendments"));
   await reportStatuses(app, businessId, all("reports"));
+  for (const report of all("refusalsForAll"))
+    await failCampaignOf(app, businessId, storableDeep(report));
   await applyPreferences(app, businessId, all("preferences"));
   await applyTemplateEvents(app, businessId, all("templateEvents"));
   const problem = problemAfter(before, all("problems"), all("reports"));

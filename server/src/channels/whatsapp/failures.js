@@ -51,6 +51,13 @@ const MEANINGS = [
  */
 export const isAccessProblem = (problem) => [RECONNECT[0], NOT_REGISTERED].includes(problem);
 
+const OF_THE_NUMBER = ["not_connected", "131048", "131064"];
+const OF_THE_TEMPLATE = ["132001", "132007", "132015", "132016"];
+
+/** Whether every other recipient of the same template would get this failure too. */
+export const isRefusedForAll = ({ brokenChannel, code }) =>
+  Boolean(brokenChannel) || [...OF_THE_NUMBER, ...OF_THE_TEMPLATE].includes(code);
+
 const isPermissionCode = (code) => code >= 200 && code <= 299;
 
 const meaningOf = ({ code, title, message, error_user_msg: advice, error_data: data }) => {

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { id } from "#core/schemas/common";
-import { ACCOUNT_RESTRICTED, failureFrom } from "./failures.js";
+import { ACCOUNT_RESTRICTED, failureFrom, isRefusedForAll } from "./failures.js";
 import { digits, ifValid, platformId, text, timestamp, validOnes } from "./lenient.js";
 import { contactCards, messageItems, readItem, senderAmong } from "./messages.js";
 import { TEMPLATE_EVENTS } from "./templateReviews.js";
@@ -15,8 +15,13 @@ const status = z.object({
 const readStatus = ({ id: externalId, status, biz_opaque_callback_data: messageId, errors }) => {
   const report = { messageId, externalId, status: status === "played" ? "read" : status };
   if (status !== "failed") return { reports: [report] };
-  const { message: error, code: errorCode, brokenChannel } = failureFrom(errors[0] ?? {});
-  return { reports: [{ ...report, error, errorCode }], problems: brokenChannel ? [error] : [] };
+  const failure = failureFrom(errors[0] ?? {});
+  const reports = [{ ...report, error: failure.message, errorCode: failure.code }];
+  return {
+    reports,
+    refusalsForAll: isRefusedForAll(failure) ? reports : [],
+    problems: failure.brokenChannel ? [failure.message] : [],
+  };
 };
 
 const preference = z.object({

@@ -7,6 +7,7 @@ import { inTransaction } from "../../db/database.js";
 import { lockBusiness } from "../../repositories/businesses.js";
 import * as recipients from "../../repositories/campaignRecipients.js";
 import * as stored from "../../repositories/campaigns.js";
+import { findMessagesByIds } from "../../repositories/messages.js";
 import { announceResource } from "../resources.js";
 import { requireBusiness } from "../team.js";
 import { requireSendableTemplate } from "../templates/compose.js";
@@ -103,17 +104,32 @@ export const confirmCampaign = (app, businessId, { clientId, expectedCount, ...f
   });
 
 /** Sends that are already on their way finish, and the cost then covers only what was tried. */
+const endEarly = async (tx, { id, status }, ending) =>
+  stored.updateCampaign(tx, id, {
+    ...ending,
+    recipientCount: await recipients.countTried(tx, id),
+    ...(status === "scheduled" && { nextRoundAt: null }),
+  });
+
 export const cancelCampaign = (app, businessId, id) =>
   changeCampaign(app, businessId, async (tx) => {
     const campaign = await stored.lockCampaign(tx, businessId, id);
     if (!campaign) throw notFound("campaign");
     if (campaign.status === "cancelled") return id;
     if (!isCancellable(campaign)) throw conflict("campaign_ended", "This campaign has ended.");
-    await stored.updateCampaign(tx, id, {
-      status: "cancelled",
-      problem: null,
-      recipientCount: await recipients.countTried(tx, id),
-      ...(campaign.status === "scheduled" && { nextRoundAt: null }),
-    });
+    await endEarly(tx, campaign, { status: "cancelled", problem: null });
     return id;
   });
+
+/** WhatsApp accepts some sends, such as an unpaid account's, and refuses them in a later report. */
+export const failCampaignOf = async (app, businessId, { messageId, externalId, error }) => {
+  const wanted = messageId ? { ids: [messageId] } : { externalIds: [externalId] };
+  const [message] = await findMessagesByIds(app.db, businessId, wanted, ["id", "campaignId"]);
+  if (!message?.campaignId) return;
+  await changeCampaign(app, businessId, async (tx) => {
+    const campaign = await stored.lockCampaign(tx, businessId, message.campaignId);
+    if (campaign.status === "sending")
+      await endEarly(tx, campaign, { status: "failed", problem: error });
+    return campaign.id;
+  });
+};

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND, toIso } from "#core/time";
 import { channelNamed } from "../../channels/index.js";
+import { isRefusedForAll } from "../../channels/whatsapp/failures.js";
 import { outlastOutage } from "../../db/errors.js";
 import { saveRecipients } from "../../repositories/campaignRecipients.js";
 import { lockCampaign, updateCampaign } from "../../repositories/campaigns.js";
@@ -17,16 +18,6 @@ export const ROUND_MS = (ROUND_SIZE / SENDS_A_SECOND) * SECOND;
 const LONGEST_PAUSE_MS = 2 * MINUTE;
 // With this back-off, about an hour and a half in which nothing got through.
 const MOST_SETBACKS = 50;
-// Refusals of the number or the template, which every other recipient would get too.
-const REFUSED_FOR_ALL = [
-  "not_connected",
-  "131048",
-  "131064",
-  "132001",
-  "132007",
-  "132015",
-  "132016",
-];
 
 /** The recipient with an `externalId` or a `failure`. */
 const attempt = async (app, recipient) => {
@@ -65,7 +56,7 @@ const recordOutcomes = async (work, { businessId, id }, outcomes) => {
 /** How the platform's answers change a running campaign, and how long it pauses for them. */
 const courseAfter = (campaign, outcomes) => {
   const failures = outcomes.flatMap(({ failure }) => failure ?? []);
-  const fatal = failures.find((f) => f.brokenChannel || REFUSED_FOR_ALL.includes(f.code));
+  const fatal = failures.find(isRefusedForAll);
   if (fatal) return { status: "failed", problem: fatal.message };
   const setback = failures.find(({ retryable }) => retryable);
   if (!setback) return { setbacks: 0, problem: null };
