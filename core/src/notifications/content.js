@@ -18,6 +18,8 @@ const preview = ({ conversation: { lastMessage } }) => {
   return lastMessage.body || (lastMessage.attachments.length > 0 ? "Sent an attachment" : null);
 };
 
+const BURST = { plain: () => "Many chats need you" };
+
 /** `plain` names no customer and quotes nothing; `full` may. */
 const WORDS = {
   message: { plain: () => "New message", full: preview },
@@ -37,7 +39,8 @@ const WORDS = {
     full: ({ notice }) => `${CHANNEL_NAMES[notice.channel]} has stopped working: ${notice.problem}`,
   },
   summary: { plain: ({ notice }) => `${chats(notice.count)} still waiting` },
-  burst: { plain: () => "Many chats need you" },
+  burst: BURST,
+  unreadBurst: BURST,
   test: { plain: () => "This is a test notification" },
 };
 

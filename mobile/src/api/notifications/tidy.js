@@ -11,7 +11,7 @@ const SETTLE_MS = 700;
 
 const SETTLED_WHEN = {
   summary: ({ waitingCount }) => waitingCount === 0,
-  burst: ({ unreadCount }) => unreadCount === 0,
+  unreadBurst: ({ unreadCount }) => unreadCount === 0,
   channelDown: ({ channelProblems }) => channelProblems.length === 0,
 };
 
