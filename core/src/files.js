@@ -1,7 +1,8 @@
+import { LIMITS } from "./limits.js";
+
 // Only types that a browser shows or plays, and never runs.
 const INERT_TYPE =
   /^(image\/(jpeg|png|gif|webp)|(audio|video)\/(mp4|mpeg|ogg|aac|amr|3gpp|webm|wav))$/;
-const LONGEST_CAPTION = 1024;
 
 /** The type to hand to a browser. Anything that could run is plain bytes. */
 export const inertType = (mime) => (INERT_TYPE.test(mime) ? mime : "application/octet-stream");
@@ -19,7 +20,8 @@ export const splitForChannel = ({ direction, body, buttons = [], attachments }, 
   const parts = attachments.map((file) => ({ body: "", buttons: [], attachments: [file] }));
   const fitsAsCaption =
     buttons.length === 0 &&
-    (!body || (body.length <= LONGEST_CAPTION && !attachments.at(-1).mime.startsWith("audio/")));
+    (!body ||
+      (body.length <= LIMITS.whatsappCaption && !attachments.at(-1).mime.startsWith("audio/")));
   return fitsAsCaption
     ? [...parts.slice(0, -1), { ...parts.at(-1), body }]
     : [...parts, { body, buttons, attachments: [] }];

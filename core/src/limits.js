@@ -7,6 +7,7 @@ export const LIMITS = {
   viewCount: 1000,
   messageText: 4096,
   emailText: 100_000,
+  whatsappCaption: 1024,
   handOverNote: 500,
   ticketSubject: 200,
   visitorName: 100,
@@ -22,5 +23,7 @@ export const LIMITS = {
 
 export const FILE_TOO_LARGE = "File too large (max 16 MB)";
 
-export const textLimitFor = (channel) =>
-  channel === "email" ? LIMITS.emailText : LIMITS.messageText;
+export const textLimitFor = (channel, buttons = []) => {
+  if (channel === "whatsapp" && buttons.length > 0) return LIMITS.whatsappCaption;
+  return channel === "email" ? LIMITS.emailText : LIMITS.messageText;
+};

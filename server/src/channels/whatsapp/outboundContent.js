@@ -1,7 +1,7 @@
+import { LIMITS } from "#core/limits";
 import { badInput, tooLarge } from "#core/refusal";
 
 const MEGABYTE = 1024 * 1024;
-const LONGEST_CAPTION = 1024;
 const OFFICE = "application/vnd.openxmlformats-officedocument";
 
 const MEDIA = [
@@ -47,9 +47,9 @@ export const refuseUncarriable = ({ body, attachments, buttons }) => {
   if (attachments.length > 1) throw badInput("A WhatsApp message carries one file.");
   if (attachments.length > 0) refuseFile(attachments[0], { body, buttons });
   if (buttons.length > 0 && !body) throw badInput("Write some text to go with the link button.");
-  if (attachments.length + buttons.length > 0 && body.length > LONGEST_CAPTION) {
+  if (attachments.length + buttons.length > 0 && body.length > LIMITS.whatsappCaption) {
     throw badInput(
-      `With a file or a button, the text holds at most ${LONGEST_CAPTION} characters.`,
+      `With a file or a button, the text holds at most ${LIMITS.whatsappCaption} characters.`,
     );
   }
 };

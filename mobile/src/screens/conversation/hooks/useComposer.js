@@ -33,7 +33,7 @@ export const useComposer = (conversation, reading, direction) => {
   const replyObstacle = useObstacle(conversation);
   const obstacle = isNote ? null : replyObstacle;
   const body = text.trim();
-  const charactersLeft = textLimitFor(channel) - body.length;
+  const charactersLeft = textLimitFor(channel, buttons) - body.length;
   const canSend =
     !obstacle && !files.busy && charactersLeft >= 0 && Boolean(body || files.items.length);
   useAnnouncePresence(conversationId, isNote ? "" : text);
