@@ -40,6 +40,34 @@ describe("a chat that cannot be answered just now", { skip }, () => {
     assert.deepEqual(await repliesIn(ana, chat), ["We do."]);
   });
 
+  it("says that a cancelled send may have gone, if its answer never came", async () => {
+    const { ana, open } = await startChat(stage);
+    const page = await open(ana, { serviceWorkers: "block" });
+    await page.getByRole("log").getByText("Do you ship").waitFor();
+    await page.route("**/messages", (route) => route.abort());
+    await Promise.all([
+      page.waitForEvent("requestfailed", (request) => request.url().endsWith("/messages")),
+      write(page, "We do not."),
+    ]);
+    await page.context().setOffline(true);
+    await button(page, "Cancel send").click();
+    await page.getByText(/^This may have gone out/).waitFor();
+  });
+
+  it("keeps Send off while the words are too long to go with a WhatsApp link button", async () => {
+    const { ana, open } = await startChat(stage, "whatsapp");
+    const page = await open(ana);
+    await messageBox(page).fill("a".repeat(1025));
+    await button(page, "Attach").click();
+    await page.getByRole("button", { name: /^Link button / }).click();
+    await page.getByLabel("Button label").fill("Rates");
+    await page.getByLabel("Link", { exact: true }).fill("https://harbor.example/rates");
+    await button(page, "Add button").click();
+    await until(() => button(page, "Send").isDisabled());
+    await messageBox(page).fill("a".repeat(1024));
+    await until(() => button(page, "Send").isEnabled());
+  });
+
   it("marks it unread, and goes back to the list", async () => {
     const { ana, open, chat } = await startChat(stage);
     const page = await open(ana);

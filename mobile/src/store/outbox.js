@@ -29,6 +29,8 @@ const slice = createSlice({
       const file = find(state, clientId)?.attachments.find((file) => file.localId === localId);
       if (file) file.id = id;
     },
+    sendPosted: (state, { payload }) =>
+      void Object.assign(find(state, payload) ?? {}, { posted: true }),
     sendRefused: (state, { payload: { clientId, refusal } }) =>
       void Object.assign(find(state, clientId) ?? {}, { refusal }),
     sendRetried: (state, { payload: { clientId, sendAnyway } }) => {
@@ -81,6 +83,7 @@ const records = {
 
 export const outboxSlice = { ...slice, records };
 
-export const { sendQueued, fileUploaded, sendRefused, sendRetried, sendRemoved } = slice.actions;
+export const { sendQueued, fileUploaded, sendPosted, sendRefused, sendRetried, sendRemoved } =
+  slice.actions;
 export const { selectSends, selectSend, selectQueuedSends, selectQueuedCount, selectUnsentCount } =
   slice.selectors;

@@ -1,4 +1,4 @@
-import { fileUploaded, sendRemoved } from "../../store/outbox";
+import { fileUploaded, sendPosted, sendRemoved } from "../../store/outbox";
 import { putMessage } from "../thread/cache";
 
 const requestFor = (send, attachments) => {
@@ -18,6 +18,7 @@ export const deliver = async ({ store, queryClient, apiFor, files }, send, contr
     store.dispatch(fileUploaded({ clientId, localId: file.localId, id }));
     attachments.push({ id });
   }
+  store.dispatch(sendPosted(clientId));
   const message = await apiFor(businessId).post(
     `/conversations/${conversationId}/messages`,
     requestFor(send, attachments),

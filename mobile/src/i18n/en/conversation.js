@@ -16,6 +16,7 @@ export default {
   snooze: { title: "Snooze this chat" },
   handOver: {
     title: "Hand over this chat",
+    withNote: "Hand over with a note",
     teammate: "Teammate",
     note: "Note",
     noteHint: "Only your team sees it. {{length}} of {{most}} characters.",
@@ -77,6 +78,8 @@ export default {
   unconfirmed: "Not confirmed: {{reason}}",
   held: "Held: {{reason}} Check that yours is still needed.",
   cancelSend: "Cancel send",
+  mayHaveGone:
+    "This may have gone out before the connection was lost. If so, it shows in the chat once you are online.",
   sendAnyway: "Send anyway",
 
   composer: {

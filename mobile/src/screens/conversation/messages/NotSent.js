@@ -8,7 +8,7 @@ import { putMessage } from "../../../api/thread/cache";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
-import { showError } from "../../../components/toast";
+import { showError, showToast } from "../../../components/toast";
 import { useBusiness } from "../../../hooks/useBusiness";
 import { useOnline } from "../../../hooks/useOnline";
 import { t } from "../../../i18n";
@@ -76,9 +76,15 @@ const useTakeBack = (send) => {
   };
 };
 
-const CancelSend = ({ send }) => (
-  <Button kind="link" label={t("conversation.cancelSend")} onPress={useTakeBack(send)} />
-);
+const CancelSend = ({ send }) => {
+  const takeBack = useTakeBack(send);
+  const cancel = () => {
+    takeBack();
+    // Perhaps only the server's answer was lost.
+    if (send.posted) showToast(t("conversation.mayHaveGone"));
+  };
+  return <Button kind="link" label={t("conversation.cancelSend")} onPress={cancel} />;
+};
 
 /** A send in the outbox. It can be called back while it waits for a connection or an upload. */
 export const QueuedSend = ({ send }) => {
