@@ -49,6 +49,17 @@ describe("acting on a chat", { skip }, () => {
     assert.deepEqual(await idsIn(ben, "mine"), [chat.id]);
   });
 
+  it("hands over an unassigned chat without taking it first", async () => {
+    const { open, ana, ben, chat } = await startChat(stage);
+    const page = await open(ben);
+    await button(page, "Assign").click();
+    await button(page, "Hand over with a note").click();
+    await page.getByRole("dialog").getByLabel("Note").fill("Your old customer");
+    await button(page, "Hand over").click();
+    await threadOf(page).getByText("Your old customer").waitFor();
+    assert.deepEqual(await idsIn(ana, "mine"), [chat.id]);
+  });
+
   it("check 4: Snooze wakes on reply", async () => {
     const { open, ana, chat, customer, receive } = await startChat(stage);
     const page = await open(ana);

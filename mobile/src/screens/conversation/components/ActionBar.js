@@ -7,6 +7,7 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { mayAssign } from "#core/transitions";
 import { AssignChoices } from "../../../components/AssignChoices";
+import { Button } from "../../../components/Button";
 import { Chip, ChipRow } from "../../../components/Chip";
 import { Sheet } from "../../../components/Sheet";
 import { SnoozeChoices } from "../../../components/SnoozeChoices";
@@ -17,12 +18,20 @@ import { t } from "../../../i18n";
 import { HandOverForm } from "../forms/lazy";
 import { useChatAction } from "../hooks/useChatAction";
 
-const Assign = ({ conversation, act, disabled }) => (
-  <AssignChoices
-    conversations={[conversation]}
-    disabled={disabled}
-    onPick={(assigneeId) => act("assign", { assigneeId })}
-  />
+const Assign = ({ conversation, act, disabled, setSheet }) => (
+  <>
+    <AssignChoices
+      conversations={[conversation]}
+      disabled={disabled}
+      onPick={(assigneeId) => act("assign", { assigneeId })}
+    />
+    <Button
+      kind="link"
+      label={t("conversation.handOver.withNote")}
+      disabled={disabled}
+      onPress={() => setSheet("handOver")}
+    />
+  </>
 );
 
 const Snooze = ({ conversation, act, disabled }) => (
@@ -74,7 +83,12 @@ export const ActionBar = ({ conversation, reading }) => {
       )}
       {SheetBody && (
         <Sheet open title={t(`conversation.${sheet}.title`)} onClose={closeSheet}>
-          <SheetBody conversation={conversation} act={actFromSheet} disabled={disabled} />
+          <SheetBody
+            conversation={conversation}
+            act={actFromSheet}
+            disabled={disabled}
+            setSheet={setSheet}
+          />
         </Sheet>
       )}
     </ChipRow>
