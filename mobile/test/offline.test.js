@@ -5,7 +5,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { launchImageLibrary } from "react-native-image-picker";
 import { DAY, HOUR } from "#core/time";
-import { currentAccount, signOut } from "../src/api/currentAccount";
+import { currentAccount, signIn, signOut } from "../src/api/currentAccount";
 import { tidyFiles } from "../src/api/files/tidy";
 import { createRequest } from "../src/api/http";
 import { businessKey, MEMBERSHIPS_KEY } from "../src/api/keys";
@@ -180,6 +180,19 @@ describe("what is saved", () => {
       [businessKey("a", "reports"), {}],
     ];
     expect(recordsOf(entries)).toEqual({});
+  });
+
+  test("a running app keeps a chat that is out of sight for as long", async () => {
+    await signIn({ serverUrl: server.url, ...(await server.call("addTeam")).ben });
+    const account = await currentAccount();
+    const key = businessKey("a", "conversation", "unseen");
+    jest.useFakeTimers();
+    const client = new QueryClient({ defaultOptions: account.queryClient.getDefaultOptions() });
+    client.setQueryData(key, {});
+    jest.advanceTimersByTime(13 * DAY);
+    jest.useRealTimers();
+    await signOut(account);
+    expect(client.getQueryData(key)).toEqual({});
   });
 
   const withCacheOf = async (key, businesses) => {

@@ -1,11 +1,11 @@
 import { QueryClient } from "@tanstack/react-query";
-import { DAY } from "#core/time";
 import { createAccountStore } from "../store/accountStore";
 import { BACKGROUND_WORK } from "./backgroundWork";
 import { Unreachable } from "./errors";
 import { createFiles } from "./files";
 import { callsUnder, createRequest } from "./http";
 import { createLive } from "./live";
+import { BOUNDS } from "./savedCache/choose";
 import { createSession } from "./session";
 
 const createQueryClient = () =>
@@ -14,7 +14,8 @@ const createQueryClient = () =>
       queries: {
         // Events keep the cache true, and `catchUp` refetches after any gap in them.
         staleTime: Infinity,
-        gcTime: DAY,
+        // What leaves this cache leaves the saved one too.
+        gcTime: BOUNDS.ageMs,
         retry: (failures, error) => error instanceof Unreachable && failures < 2,
       },
       // Offline, a change fails at once instead of happening by surprise later.
