@@ -47,7 +47,8 @@ describe("contacts", { skip }, () => {
 
     await button(page, "Start chat").click();
     await page.getByText("Window closed").first().waitFor();
-    await button(page, "Back").click();
+    await page.getByRole("link", { name: /^Zoë Hart/ }).click();
+    await page.getByText("Window closed").first().waitFor({ state: "detached" });
     await button(page, "Back").click();
     await page.getByRole("radio", { name: "trade" }).click();
     await button(page, "Zoë Hart").waitFor({ state: "detached" });

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { Button } from "../../components/Button";
 import { Screen, ScrollBody } from "../../components/Screen";
+import { useOpenContact } from "../../hooks/useOpenContact";
 import { t } from "../../i18n";
 import { ContactFields } from "./components/ContactFields";
 import { useContactForm } from "./hooks/useContactForm";
-import { useOpenContact } from "./hooks/useOpen";
 
 export const AddContactScreen = ({ navigation }) => {
   const form = useContactForm();

@@ -10,10 +10,10 @@ import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/SearchField";
 import { useContactSearch } from "../../hooks/useContactSearch";
+import { useOpenContact } from "../../hooks/useOpenContact";
 import { useTags } from "../../hooks/useResource";
 import { t } from "../../i18n";
 import { ContactRow } from "./components/ContactRow";
-import { useOpenContact } from "./hooks/useOpen";
 
 const TagFilter = ({ tags, value, onChange }) => (
   <View>

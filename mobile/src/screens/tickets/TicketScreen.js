@@ -12,6 +12,7 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useClock } from "../../hooks/useClock";
 import { useOnline } from "../../hooks/useOnline";
+import { useOpenContact } from "../../hooks/useOpenContact";
 import { t } from "../../i18n";
 import { formatClock, formatDay } from "../../i18n/format";
 import { SourceBadge } from "./components/SourceBadge";
@@ -32,6 +33,7 @@ const TicketDetail = ({ ticket, change, navigation }) => {
   const { tone, action, icon } = STATUS_LOOKS[status];
   const day = useClock((now) => formatDay(createdAt, now));
   const online = useOnline();
+  const openContact = useOpenContact();
   return (
     <ScrollBody>
       <View className="gap-2">
@@ -51,9 +53,7 @@ const TicketDetail = ({ ticket, change, navigation }) => {
           title={contact.name}
           hint={addressOf(ticket)}
           start={<Avatar name={contact.name} channel={channel} />}
-          onPress={() =>
-            navigation.navigate("ContactDetail", { businessId, contactId: contact.id })
-          }
+          onPress={() => openContact(contact.id)}
         />
         {Boolean(ticket.body) && (
           <Text variant="message" selectable className="p-4">

@@ -1,8 +1,8 @@
 import { Button } from "../../../components/Button";
 import { FieldError, FormField } from "../../../components/FormField";
 import { LeaveGuard } from "../../../components/LeaveGuard";
+import { useOpenContact } from "../../../hooks/useOpenContact";
 import { t } from "../../../i18n";
-import { useOpenContact } from "../hooks/useOpen";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };
 

@@ -8,7 +8,7 @@ import { ListSkeleton } from "../../../components/Skeleton";
 import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
 import { formatRecent } from "../../../i18n/format";
-import { useOpenChat } from "../hooks/useOpen";
+import { useOpenChat } from "../hooks/useOpenChat";
 
 const PREVIEW_LENGTH = 70;
 

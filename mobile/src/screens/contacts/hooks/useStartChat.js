@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { showError } from "../../../components/toast";
 import { useBusiness } from "../../../hooks/useBusiness";
-import { useOpenChat } from "./useOpen";
+import { useOpenChat } from "./useOpenChat";
 
 /** `step` is null, "channel" while one is being chosen, or "subject" for an email. */
 export const useStartChat = (contact, chats) => {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
@@ -7,6 +6,7 @@ import { WakeBadge, WindowBadge } from "../../../components/ChatBadges";
 import { BackButton } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { useBusiness } from "../../../hooks/useBusiness";
+import { useOpenContact } from "../../../hooks/useOpenContact";
 import { useMembers } from "../../../hooks/useResource";
 import { useRoomy } from "../../../hooks/useWide";
 import { t } from "../../../i18n";
@@ -64,12 +64,8 @@ const Identity = ({ conversation, onPress }) => {
 };
 
 export const ChatHeader = memo(function ChatHeader({ conversation, back }) {
-  const navigation = useNavigation();
-  const openContact = () =>
-    navigation.navigate("ContactDetail", {
-      businessId: conversation.businessId,
-      contactId: conversation.contactId,
-    });
+  const open = useOpenContact();
+  const openContact = () => open(conversation.contactId);
   return (
     <View className={`min-h-[60px] flex-row items-center gap-1 pr-1 ${back ? "pl-1" : "pl-4"}`}>
       {back && <BackButton />}
