@@ -156,6 +156,20 @@ describe("through Notifee", () => {
     await expectChatInLuna(chat, "From cold");
   });
 
+  it("follows a tap once, though Android reports it again when the view restarts", async () => {
+    await signIn({ serverUrl: server.url, ...ana });
+    const chat = await writeToLuna("Long ago");
+    const detail = { notification: { data: { ...placeOf(chat), tag: chat.id, at: "1" } } };
+    const opened = jest.fn();
+    await tellInBackground({ type: EventType.PRESS, detail });
+    const reportedAgain = Promise.resolve(detail);
+    if (Platform.OS === "android")
+      notifee.getInitialNotification.mockReturnValueOnce(reportedAgain);
+    const stop = notifeeGateway.onOpen(opened);
+    await reportedAgain.then(() => new Promise(setImmediate)).finally(stop);
+    expect(opened.mock.calls).toEqual([[placeOf(chat)]]);
+  });
+
   it("asks from the inbox, and once denied links to the system's settings", async () => {
     permit(AuthorizationStatus[Platform.OS === "ios" ? "NOT_DETERMINED" : "DENIED"]);
     await start(notifeeGateway);

@@ -13,8 +13,22 @@ const PERMISSIONS = {
 const taps = createTaps();
 let owner = null;
 
+// Android gives a tap that was followed long ago as the initial one, whenever the app's view starts.
+const followed = new Set();
+const nameOf = ({ tag, at }) => `${tag} ${at}`;
+
+const follow = (data = {}) => {
+  followed.add(nameOf(data));
+  taps.tap(data);
+};
+
+const followInitial = async () => {
+  const data = (await notifee.getInitialNotification())?.notification?.data;
+  if (data && !followed.has(nameOf(data))) follow(data);
+};
+
 const hear = async ({ type, detail }) => {
-  if (type === EventType.PRESS) taps.tap(detail.notification?.data);
+  if (type === EventType.PRESS) follow(detail.notification?.data);
 };
 // Set while the bundle loads, because the system may start it for nothing but this event.
 notifee.onBackgroundEvent(hear);
@@ -43,9 +57,7 @@ export const pushGateway = {
 
   onOpen: (handler) => {
     // iOS reports the tap that opened the app as an event.
-    if (Platform.OS === "android") {
-      notifee.getInitialNotification().then((initial) => taps.tap(initial?.notification?.data));
-    }
+    if (Platform.OS === "android") followInitial();
     return taps.onOpen(handler);
   },
 
