@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
+import { ListCell } from "../device/ListCell";
 import { useColors } from "../theme";
 import { QueryState } from "./QueryState";
 import { RefreshControl } from "./RefreshControl";
@@ -20,12 +21,14 @@ export const QueryList = ({ query, renderRow, empty, ...list }) => {
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderRow(item)}
+          CellRendererComponent={ListCell}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
           keyboardShouldPersistTaps="handled"
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
           refreshControl={
             <RefreshControl
-              refreshing={pulled}
+              // Offline, the refetch waits for the network.
+              refreshing={pulled && !query.isPaused}
               onRefresh={refresh}
               tintColor={accentText}
               colors={[accentText]}

@@ -9,6 +9,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { QueryState } from "../../../components/QueryState";
 import { ListSkeleton } from "../../../components/Skeleton";
 import { Text } from "../../../components/Text";
+import { ListCell } from "../../../device/ListCell";
 import { useHeldScroll } from "../../../device/useHeldScroll";
 import { useClock } from "../../../hooks/useClock";
 import { t } from "../../../i18n";
@@ -96,6 +97,7 @@ const MessageList = ({ thread: { query, markedId }, reading: { messages, paused,
       data={messages}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       // These stay drawn. While paused, newer rows join at the start and push those in view along.
       initialNumToRender={(paused ? 2 : 1) * Math.ceil(screenHeight / SHORTEST_ROW)}
       windowSize={11}
