@@ -1,5 +1,6 @@
 // What only a phone has: links, the back button, the keyboard, date pickers and native styles.
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   DeviceEventEmitter,
@@ -7,6 +8,7 @@ import {
   Modal,
   Platform,
   processColor,
+  RefreshControl,
   ScrollView,
   StyleSheet,
   TextInput,
@@ -78,6 +80,31 @@ it("opens a link that arrived at Sign-in once the person is in", async () => {
   await press("Sign in");
   await screen.findByLabelText("Message");
   expect(await screen.findByText("Is the blue frame in?")).toBeTruthy();
+});
+
+it("does not open the link that launched the app again at a later sign-in", async () => {
+  const { ben, chat, link } = await teamWithChat();
+  Linking.getInitialURL.mockResolvedValue(link(`chat/${chat.id}`));
+  await launchAs(server, ben);
+  await screen.findByLabelText("Message");
+  await signOut(await currentAccount());
+  await type("Email", ben.email);
+  await type("Password", ben.password);
+  await press("Sign in");
+  await screen.findByRole("tab", { name: /Unassigned/ });
+  Linking.getInitialURL.mockResolvedValue(null);
+  expect(screen.queryByLabelText("Message")).toBeNull();
+});
+
+it("ends a pull to refresh that finds no network", async () => {
+  const { ben } = await teamWithChat();
+  await launchAs(server, ben);
+  await screen.findByRole("button", { name: "See Unassigned" });
+  const control = () => screen.UNSAFE_getAllByType(RefreshControl)[0].props;
+  onlineManager.setOnline(false);
+  act(() => control().onRefresh());
+  await waitFor(() => expect(control().refreshing).toBe(false));
+  onlineManager.setOnline(true);
 });
 
 it("opens links, and keeps toasts and fields above the keyboard", async () => {

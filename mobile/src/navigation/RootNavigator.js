@@ -48,8 +48,8 @@ const SignedIn = () => {
 };
 
 /** Sign-in opens no links, so the address that was asked for opens once the person is in. */
-const SignedOut = () => {
-  useEffect(keepLinks, []);
+const SignedOut = ({ afterSignOut }) => {
+  useEffect(() => keepLinks({ afterSignOut }), [afterSignOut]);
   return (
     <Container>
       <SignInStack />
@@ -59,5 +59,7 @@ const SignedOut = () => {
 
 export const RootNavigator = () => {
   const user = useDeviceSelector(selectUser);
-  return user ? <SignedIn key={user.id} /> : <SignedOut />;
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (user && !wasSignedIn) setWasSignedIn(true);
+  return user ? <SignedIn key={user.id} /> : <SignedOut afterSignOut={wasSignedIn} />;
 };

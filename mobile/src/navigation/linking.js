@@ -42,10 +42,15 @@ const LINKING = {
   getActionFromState: () => undefined,
 };
 
-let keptUrl = null;
+// Undefined leaves it to the link that launched the app.
+let keptUrl;
 
-/** Keeps a link that arrives while nobody is signed in, until the returned function is called. */
-export const keepLinks = () => {
+/**
+ * Keeps a link that arrives while nobody is signed in, until the returned function is called. After
+ * a sign-out, the link that launched the app has had its turn.
+ */
+export const keepLinks = ({ afterSignOut }) => {
+  keptUrl = afterSignOut ? null : undefined;
   const listening = Linking.addEventListener("url", ({ url }) => (keptUrl = url));
   return () => listening.remove();
 };
@@ -53,6 +58,6 @@ export const keepLinks = () => {
 /** The `linking` options, starting at the kept link if there is one. */
 export const takeLinking = () => {
   const url = keptUrl;
-  keptUrl = null;
-  return url ? { ...LINKING, getInitialURL: () => url } : LINKING;
+  keptUrl = undefined;
+  return url === undefined ? LINKING : { ...LINKING, getInitialURL: () => url };
 };
