@@ -8,12 +8,9 @@ import { useBusiness } from "../hooks/useBusiness";
 import { useClock } from "../hooks/useClock";
 import { t } from "../i18n";
 import { formatInZone, placeOf } from "../i18n/format";
-import { Button } from "./Button";
 import { Card, Row } from "./Card";
-import { DateTimeField } from "./DateTimeField";
-import { FieldError } from "./FormField";
+import { FutureTimeForm } from "./FutureTimeForm";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
 
 const DAY_AND_TIME = "EEE HH:mm";
 
@@ -24,28 +21,6 @@ const inBothZones = (time, timeZone) => {
   const there = formatInZone(time, timeZone, DAY_AND_TIME);
   const here = format(time, DAY_AND_TIME);
   return there === here ? here : say("bothZones", { there, place: placeOf(timeZone), here });
-};
-
-const CustomTime = ({ describe, onPick, disabled }) => {
-  const [time, setTime] = useState(() => new Date(Math.ceil((serverNow() + DAY) / HOUR) * HOUR));
-  const past = useClock((now) => time.getTime() <= now);
-  return (
-    <>
-      <DateTimeField label={say("until")} value={time} onChange={setTime} />
-      {past ? (
-        <FieldError message={say("past")} />
-      ) : (
-        <Text variant="small" tone="muted" className="px-1">
-          {describe(time.getTime())}
-        </Text>
-      )}
-      <Button
-        label={say("confirm")}
-        disabled={disabled || past}
-        onPress={() => onPick(time.toISOString())}
-      />
-    </>
-  );
 };
 
 /** Times to snooze `conversations` until. `onPick` gets an ISO time. */
@@ -75,7 +50,15 @@ export const SnoozeChoices = ({ conversations, onPick, disabled }) => {
         ))}
         {!custom && <Row title={say("custom")} onPress={() => setCustom(true)} />}
       </Card>
-      {custom && <CustomTime describe={describe} onPick={onPick} disabled={disabled} />}
+      {custom && (
+        <FutureTimeForm
+          words="chat.snooze"
+          firstTime={Math.ceil((now + DAY) / HOUR) * HOUR}
+          describe={describe}
+          onPick={onPick}
+          disabled={disabled}
+        />
+      )}
     </>
   );
 };

@@ -21,16 +21,16 @@ const followingOtherTabs =
 
 /**
  * A store whose slices are each saved under a key of their own, or with `records`, under one key
- * for each record. A slice's `persistence` overrides redux-persist's options.
+ * for each record.
  */
 export const createPersistedStore = (prefix, slices) => {
   const recordStorages = new Map();
 
   const persisted = (slice) => {
-    const { name, reducer, records, persistence } = slice;
+    const { name, reducer, records } = slice;
     const key = `${prefix}:${name}`;
     // After a time-out redux-persist would start empty, and overwrite what is stored.
-    const options = { key, version: FORMAT_VERSION, timeout: 0, ...persistence };
+    const options = { key, version: FORMAT_VERSION, timeout: 0 };
     if (!records) return persistReducer({ storage: AsyncStorage, ...options }, reducer);
     const storage = createRecordStorage(key, records, () => store.getState()[name]);
     recordStorages.set(name, storage);

@@ -11,7 +11,7 @@ import { SOURCES } from "./useAttachments";
 const ICONS = { photos: Image, camera: Camera, documents: Paperclip };
 
 /** The composer's "+". `more` adds `{ title, hint, icon, onPress }` choices below the files. */
-export const AttachButton = ({ files, disabled, more = [], className = "" }) => {
+export const AttachButton = ({ files, more = [], className = "" }) => {
   const [open, setOpen] = useState(false);
   const choices = SOURCES.map((source) => ({
     title: t(`files.sources.${source}`),
@@ -26,7 +26,6 @@ export const AttachButton = ({ files, disabled, more = [], className = "" }) => 
         icon={Plus}
         tone="accentText"
         className={`bg-avatar ${className}`}
-        disabled={disabled}
         onPress={() => setOpen(true)}
       />
       <MenuSheet

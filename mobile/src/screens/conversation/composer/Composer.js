@@ -193,7 +193,7 @@ export const Composer = (props) => {
         open={sheet === "template"}
         conversation={conversation}
         onClose={closeSheet}
-        onSend={andCloseSheet(composer.sendTemplate)}
+        onSend={composer.sendTemplate}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { quietHours } from "#core/schemas/notifications";
 import { Button } from "../../../components/Button";
 import { ChipChoice } from "../../../components/Chip";
 import { DateTimeField } from "../../../components/DateTimeField";
+import { FieldError } from "../../../components/FormField";
 import { Text } from "../../../components/Text";
 import { t } from "../../../i18n";
 import { formatClock } from "../../../i18n/format";
@@ -19,12 +20,7 @@ const MODES = QUIET_DAY_MODES.map((value) => ({
   label: t(`notifications.quiet.modes.${value}`),
 }));
 
-const Problem = ({ error }) =>
-  error ? (
-    <Text role="alert" variant="small" tone="danger">
-      {error.message ?? error.root.message}
-    </Text>
-  ) : null;
+const Problem = ({ error }) => <FieldError message={error?.message ?? error?.root.message} />;
 
 const TimeField = ({ control, name }) => {
   const { field, fieldState } = useController({ control, name });
