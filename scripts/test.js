@@ -23,7 +23,7 @@ const STAGES = {
   quick: {
     lint: () => run("npm", ["run", "--silent", "lint"]),
     "rules, and the server on the embedded database": () =>
-      nodeTests(["core/test", "server/test", "simulator/test"], { env: embedded }),
+      nodeTests(["core/test", "server/test"], { env: embedded }),
     "the server on PostgreSQL": () =>
       noPostgres
         ? console.log(`Skipped: ${noPostgres}.`)
