@@ -1,22 +1,36 @@
 import fs from "node:fs/promises";
 import { openDatabase } from "./db/database.js";
 import { createBus } from "./platform/bus.js";
+import { refuseRootIn } from "./platform/dataFolder.js";
 import { openFileStore } from "./platform/fileStore.js";
 import { createJobs } from "./platform/jobs.js";
 import { createLog } from "./platform/log.js";
-import { loadMasterKey } from "./platform/masterKey.js";
+import { keyFile, loadMasterKey, SHORTEST_KEY } from "./platform/masterKey.js";
 import { importFolder } from "./platform/modules.js";
-import { secretsFrom } from "./platform/secrets.js";
+import { keyCheckOf, secretsFrom } from "./platform/secrets.js";
 import { joinCluster } from "./realtime/cluster.js";
-import { claimKey } from "./repositories/installation.js";
+import { belongsToKey, claimKey } from "./repositories/installation.js";
 
 const WRONG_KEY =
   "SECRET_KEY: this database was set up with another key. Use the DATA_DIR that holds its " +
   "secret.key, or set SECRET_KEY to that file's contents.";
 
+const requireKey = async ({ config, db }) => {
+  const key = await loadMasterKey(config);
+  if (key.length < SHORTEST_KEY && !(await belongsToKey(db, keyCheckOf(key)))) {
+    throw new Error(
+      `${keyFile(config)} has under ${SHORTEST_KEY} characters. Put the installation's key back ` +
+        "or, for a new installation, delete the file.",
+    );
+  }
+  if (!(await claimKey(db, keyCheckOf(key)))) throw new Error(WRONG_KEY);
+  return key;
+};
+
 /** The database, the job queue and the files. */
 export const openStorage = async (config, { log = createLog(config.logLevel), inMemory } = {}) => {
   await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  if (!config.databaseUrl) await refuseRootIn(config.dataDir);
   const database = await openDatabase(config, { log, inMemory });
   const jobs = createJobs(database, log);
   const workers = await importFolder(new URL("./workers/", import.meta.url));
@@ -42,17 +56,16 @@ export const openStorage = async (config, { log = createLog(config.logLevel), in
  */
 export const openApp = async (config, { clock = Date, ...options } = {}) => {
   const storage = await openStorage(config, options);
-  const secrets = secretsFrom(await loadMasterKey(config));
-  if (!(await claimKey(storage.db, secrets.sign("key check", "")))) {
+  const key = await requireKey(storage).catch(async (error) => {
     await storage.close();
-    throw new Error(WRONG_KEY);
-  }
+    throw error;
+  });
   const bus = createBus(storage.log);
   const leaveCluster = storage.embedded ? null : await joinCluster(config, bus, storage.log);
   return {
     ...storage,
     clock,
-    secrets,
+    secrets: secretsFrom(key),
     bus,
     listeners: await importFolder(new URL("./listeners/", import.meta.url)),
     close: async () => {

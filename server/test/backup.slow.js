@@ -100,6 +100,7 @@ it("keeps an earlier backup when run on an empty installation, and names a bad p
   const whole = fs.readFileSync(backupFile);
   await assert.rejects(empty.run(`backup ${backupFile}`), /is empty/);
   assert.ok(fs.readFileSync(backupFile).equals(whole));
+  await assert.rejects(empty.run(`backup ${inSource("dated.tgz")}`), /is empty/);
   await assert.rejects(empty.run(`backup ${inSource("no/backup.tgz")}`), /does not exist/);
   await assert.rejects(empty.run(`backup ${inSource("files")}`), /not a file/);
 });

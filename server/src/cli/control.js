@@ -11,6 +11,8 @@ import { DatabaseInUse } from "../db/embedded/lock.js";
 import { writeDurably } from "../platform/durableFile.js";
 import { randomToken, sameSecret } from "../platform/secrets.js";
 
+const SERVER_STOPPED = "The server stopped before the command finished.";
+
 const addressFile = ({ dataDir }) => path.join(dataDir, "control.json");
 
 export const serveOperations = async (app, operations) => {
@@ -72,8 +74,7 @@ const askServer = async (config, body) => {
   return response;
 };
 
-/** `{ result }` from the running server, or null if none runs on this data folder. */
-export const performOnServer = async (config, name, input, onProgress) => {
+const followOperation = async (config, name, input, onProgress) => {
   const response = await askServer(config, { name, input }).catch(unlessNoServer);
   if (response?.statusCode !== 202) return null;
   for await (const text of readline.createInterface({ input: response })) {
@@ -82,5 +83,11 @@ export const performOnServer = async (config, name, input, onProgress) => {
     if (!("progress" in line)) return line;
     onProgress(line.progress);
   }
-  throw new Error("The server stopped before the command finished.");
+  throw new Error(SERVER_STOPPED);
 };
+
+/** `{ result }` from the running server, or null if none runs on this data folder. */
+export const performOnServer = (config, name, input, onProgress) =>
+  followOperation(config, name, input, onProgress).catch((error) => {
+    throw error.code === "ECONNRESET" ? new Error(SERVER_STOPPED) : error;
+  });

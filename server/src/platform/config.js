@@ -1,5 +1,6 @@
 import path from "node:path";
 import * as z from "zod";
+import { SHORTEST_KEY } from "./masterKey.js";
 
 const url = (protocol, error) => z.url({ protocol, error });
 const webUrl = url(/^https?$/, "must start with http:// or https://").transform((text) =>
@@ -16,7 +17,10 @@ const settings = z.object({
   PUBLIC_URL: webUrl.optional(),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: url(/^postgres(ql)?$/, "must start with postgres://").optional(),
-  SECRET_KEY: z.string().min(32, "must have at least 32 characters").optional(),
+  SECRET_KEY: z
+    .string()
+    .min(SHORTEST_KEY, `must have at least ${SHORTEST_KEY} characters`)
+    .optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: webUrl.optional(),
   S3_REGION: z.string().default("us-east-1"),

@@ -2,6 +2,12 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 
+const DRAFT = /\.[\da-f-]{36}\.part$/;
+
+const unlessMissing = (error) => {
+  if (error.code !== "ENOENT") throw error;
+};
+
 const syncFolder = async (folder) => {
   // Windows cannot open a folder.
   if (process.platform === "win32") return;
@@ -29,5 +35,15 @@ export const writeDurably = async (
     await syncFolder(path.dirname(file));
   } finally {
     await fs.rm(draft, { force: true });
+  }
+};
+
+/** Clears the drafts that crashes left in `folder`, of the files whose names begin with `prefix`. */
+export const removeDrafts = async (folder, olderThan, prefix = "") => {
+  const names = (await fs.readdir(folder).catch(unlessMissing)) ?? [];
+  for (const name of names.filter((entry) => entry.startsWith(prefix) && DRAFT.test(entry))) {
+    const draft = path.join(folder, name);
+    const found = await fs.stat(draft).catch(unlessMissing);
+    if (found?.mtimeMs < olderThan) await fs.rm(draft, { force: true });
   }
 };

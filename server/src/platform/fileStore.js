@@ -1,29 +1,20 @@
 import fs from "node:fs/promises";
 import path from "node:path";
-import { writeDurably } from "./durableFile.js";
-
-const unlessMissing = (error) => {
-  if (!isMissingFile(error)) throw error;
-};
+import { refuseRootIn } from "./dataFolder.js";
+import { removeDrafts, writeDurably } from "./durableFile.js";
 
 const onDisk = ({ dataDir }) => {
   const folder = path.join(dataDir, "files");
   const pathOf = (id) => path.join(folder, id.slice(0, 2), id);
   return {
     write: async (id, source) => {
+      await refuseRootIn(dataDir);
       await fs.mkdir(path.dirname(pathOf(id)), { recursive: true });
       await writeDurably(pathOf(id), source, { draftFolder: folder });
     },
     read: async (id) => (await fs.open(pathOf(id))).createReadStream(),
     remove: (id) => fs.rm(pathOf(id), { force: true }),
-    removeDrafts: async (olderThan) => {
-      const names = (await fs.readdir(folder).catch(unlessMissing)) ?? [];
-      for (const name of names.filter((entry) => entry.endsWith(".part"))) {
-        const draft = path.join(folder, name);
-        const found = await fs.stat(draft).catch(unlessMissing);
-        if (found?.mtimeMs < olderThan) await fs.rm(draft, { force: true });
-      }
-    },
+    removeDrafts: (olderThan) => removeDrafts(folder, olderThan),
   };
 };
 

@@ -3,20 +3,36 @@ import path from "node:path";
 import { writeDurably } from "./durableFile.js";
 import { randomToken } from "./secrets.js";
 
-const keyFile = ({ dataDir }) => path.join(dataDir, "secret.key");
+export const SHORTEST_KEY = 32;
+
+export const keyFile = ({ dataDir }) => path.join(dataDir, "secret.key");
 
 const unless = (code) => (error) => {
   if (error.code !== code) throw error;
 };
 
+export const readKeyFile = async (config) =>
+  (await fs.readFile(keyFile(config), "utf8").catch(unless("ENOENT")))?.trim();
+
 /** `SECRET_KEY`, or else the key in the data folder, which the first start makes. */
 export const loadMasterKey = async (config) => {
-  const known =
-    config.secretKey ?? (await fs.readFile(keyFile(config), "utf8").catch(unless("ENOENT")));
-  if (known) return known.trim();
+  const known = config.secretKey?.trim() ?? (await readKeyFile(config));
+  if (known !== undefined) return known;
   // Linking fails if another process got there first, so all end up with one whole key.
   await writeDurably(keyFile(config), [randomToken()], { place: fs.link }).catch(unless("EEXIST"));
-  return fs.readFile(keyFile(config), "utf8");
+  return readKeyFile(config);
 };
 
-export const replaceMasterKey = (config, key) => writeDurably(keyFile(config), [key]);
+/**
+ * Puts `key` in the data folder once `change()` has succeeded. It is on disk before the change
+ * begins, so that no room or no permission changes nothing. Another key is kept beside it.
+ */
+export const replaceMasterKey = async (config, key, change) => {
+  if ((await readKeyFile(config)) === key) return change();
+  const place = async (draft, file) => {
+    await change();
+    await fs.rename(file, `${file}.${Date.now()}`).catch(unless("ENOENT"));
+    await fs.rename(draft, file);
+  };
+  await writeDurably(keyFile(config), [key], { place });
+};

@@ -32,3 +32,6 @@ export const secretsFrom = (masterKey) => {
     },
   };
 };
+
+/** What a database keeps to recognise its key. */
+export const keyCheckOf = (masterKey) => secretsFrom(masterKey).sign("key check", "");

@@ -9,6 +9,9 @@ export const claimKey = async (db, keyCheck) => {
   return rows[0].keyCheck === keyCheck;
 };
 
+export const belongsToKey = async (db, keyCheck) =>
+  (await sql`select from installation where key_check = ${keyCheck}`.execute(db)).rows.length > 0;
+
 /** Whether a server or command is connected to this database. */
 export const isInUse = async (db) => {
   const { rows } = await sql`

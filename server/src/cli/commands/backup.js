@@ -1,6 +1,7 @@
 import path from "node:path";
 import { openStorage } from "../../app.js";
 import { readConfig } from "../../platform/config.js";
+import { refuseRootIn } from "../../platform/dataFolder.js";
 import { backUp } from "../../services/backups/backup.js";
 import { restore } from "../../services/backups/restore.js";
 import { refuseIfServed } from "../control.js";
@@ -21,9 +22,11 @@ export const register = (program) => {
     .command("backup")
     .description("write the database, the files and the key to one file")
     .argument("<file>")
-    .action((file, _, command) =>
-      perform(command, backUp, { file: path.resolve(file) }, describeBackup),
-    );
+    .action(async (file, _, command) => {
+      const input = { file: path.resolve(file) };
+      const { missingFiles } = await perform(command, backUp, input, describeBackup);
+      if (missingFiles.length > 0) process.exitCode = 1;
+    });
 
   program
     .command("restore")
@@ -33,6 +36,7 @@ export const register = (program) => {
     .action(async (file, { replace }, command) => {
       const config = readConfig(process.env);
       await refuseIfServed(config);
+      await refuseRootIn(config.dataDir);
       const storage = await openStorage(config);
       const result = await restore(storage, { file, replace }).finally(storage.close);
       print(command, result, describeRestore);

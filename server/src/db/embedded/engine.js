@@ -9,6 +9,7 @@ const WATCHDOG_MS = 120_000;
 const TERMINATE_MESSAGE = "X".charCodeAt(0);
 
 const NO_ROOM = /No space left on device|quota exceeded|File too large/i;
+const IF_DAMAGED = "If it is damaged, move that folder aside and restore a backup.";
 
 const failureOf = (lastWords) =>
   NO_ROOM.test(lastWords) ? "the disk is full" : "the embedded database failed";
@@ -50,8 +51,10 @@ export const startEmbeddedEngine = async ({ directory, log }) => {
   });
   try {
     const [{ lastWords }] = await once(worker, "message");
-    if (lastWords)
-      throw new Error(`Cannot open ${directory}: ${failureOf(lastWords)} (${lastWords}).`);
+    if (lastWords) {
+      const advice = NO_ROOM.test(lastWords) ? "" : ` ${IF_DAMAGED}`;
+      throw new Error(`Cannot open ${directory}: ${failureOf(lastWords)} (${lastWords}).${advice}`);
+    }
   } catch (error) {
     await worker.on("error", () => {}).terminate();
     await unlock?.();

@@ -1,5 +1,6 @@
 // A backup is a gzipped tar of manifest.json, then rows/<table>/<page>.json, then files/<id>.
 import { createReadStream } from "node:fs";
+import { json } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import tar from "tar-stream";
@@ -33,4 +34,23 @@ export const readArchive = (file) => {
     entries.destroy(error),
   );
   return entries[Symbol.asyncIterator]();
+};
+
+/** Throws if the file is cut or damaged. */
+export const verifyArchive = async (file) => {
+  for await (const entry of readArchive(file)) entry.resume();
+};
+
+/** Null if the file is no backup. */
+export const readManifest = async (file) => {
+  try {
+    for await (const first of readArchive(file)) {
+      const manifest = first.header.name === MANIFEST && (await json(first));
+      return manifest?.format ? manifest : null;
+    }
+  } catch (error) {
+    // A file that cannot be opened may well be one.
+    if (error.syscall) throw error;
+  }
+  return null;
 };

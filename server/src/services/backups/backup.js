@@ -1,52 +1,74 @@
-import fs from "node:fs/promises";
 import path from "node:path";
-import { toIso } from "#core/time";
+import { HOUR, toIso } from "#core/time";
 import { getMigrations } from "../../db/migrate.js";
 import { readSnapshot } from "../../db/snapshot.js";
+import { removeDrafts } from "../../platform/durableFile.js";
 import { isMissingFile } from "../../platform/fileStore.js";
 import { loadMasterKey } from "../../platform/masterKey.js";
-import { holdsData } from "../../repositories/installation.js";
+import { findFile } from "../../repositories/files.js";
 import { FORMAT, MANIFEST, writeArchive } from "./archive.js";
+import { checkTarget } from "./target.js";
 
-const refuseBadTarget = async ({ db }, file) => {
-  const [folder, existing] = await Promise.all(
-    [path.dirname(file), file].map((place) => fs.stat(place).catch(() => null)),
-  );
-  if (!folder?.isDirectory()) throw new Error(`The folder ${path.dirname(file)} does not exist.`);
-  if (existing && !existing.isFile()) throw new Error(`${file} is not a file. Give a file's name.`);
-  // Run from the wrong folder, as by cron, the command finds a new installation.
-  if (existing?.size > 0 && !(await holdsData(db))) {
-    throw new Error(
-      `This installation is empty, so ${file} was not replaced. Check DATA_DIR and DATABASE_URL.`,
-    );
+const ofRecordedSize = async function* (content, { id, size }) {
+  let length = 0;
+  for await (const chunk of content) {
+    length += chunk.length;
+    yield chunk;
   }
+  if (length !== size) {
+    throw new Error(`Stored file ${id} has ${length} bytes, not ${size}. Repair or delete it.`);
+  }
+};
+
+const addFiles = async (app, add, listed) => {
+  const outcome = { files: 0, missingFiles: [] };
+  for (const file of listed) {
+    const content = await app.files.read(file.id).catch((error) => {
+      if (!isMissingFile(error)) throw error;
+    });
+    if (content) {
+      await add(`files/${file.id}`, ofRecordedSize(content, file), file.size);
+      outcome.files++;
+    } else if (await findFile(app.db, file.businessId, file.id)) {
+      // With its row gone too, it was only deleted after the rows were read.
+      outcome.missingFiles.push(file.id);
+    }
+  }
+  return outcome;
+};
+
+const addRows = async (db, add) => {
+  const files = [];
+  let page = 0;
+  await readSnapshot(db, (table, json) => {
+    for (const { id, size, business_id: businessId } of table === "files" ? JSON.parse(json) : []) {
+      files.push({ id, size, businessId });
+    }
+    return add(`rows/${table}/${page++}.json`, json);
+  });
+  return files;
 };
 
 /** Writes the database, the key and every file to one archive. */
 export const backUp = async (app, { file }) => {
-  await refuseBadTarget(app, file);
-  const files = [];
-  const missingFiles = [];
+  const replacing = await checkTarget(app, file);
+  await removeDrafts(path.dirname(file), Date.now() - HOUR, `${path.basename(file)}.`);
+  let outcome;
   await writeArchive(file, async (add) => {
     const manifest = {
       format: FORMAT,
       createdAt: toIso(app.clock.now()),
+      database: app.embedded ? "embedded" : "postgres",
       migrations: Object.keys(await getMigrations()),
       secretKey: await loadMasterKey(app.config),
     };
     await add(MANIFEST, JSON.stringify(manifest));
-    let page = 0;
-    await readSnapshot(app.db, (table, json) => {
-      if (table === "files") files.push(...JSON.parse(json).map(({ id, size }) => ({ id, size })));
-      return add(`rows/${table}/${page++}.json`, json);
-    });
-    for (const { id, size } of files) {
-      const content = await app.files.read(id).catch((error) => {
-        if (!isMissingFile(error)) throw error;
-        missingFiles.push(id);
-      });
-      if (content) await add(`files/${id}`, content, size);
+    outcome = await addFiles(app, add, await addRows(app.db, add));
+    if (replacing && outcome.files === 0 && outcome.missingFiles.length > 0) {
+      throw new Error(
+        `No stored file was found, so ${file} was not replaced. Check DATA_DIR and the S3 settings.`,
+      );
     }
   });
-  return { file, format: FORMAT, files: files.length - missingFiles.length, missingFiles };
+  return { file, format: FORMAT, ...outcome };
 };
