@@ -77,6 +77,8 @@ it("fails a backup that lacks files, and restoring it deletes none", async (t) =
 
   fs.truncateSync(site.stored[1], 1000);
   await assert.rejects(site.run(`backup ${nightly}`), RegExp(`${fileIds[1]} has 1000 bytes`));
+  fs.rmSync(site.inData("files"), { recursive: true });
+  assert.equal((await site.run(`backup ${nightly} --allow-missing`)).missingFiles.length, 2);
 });
 
 it("replaces only a backup, and clears the old drafts of that backup alone", async (t) => {

@@ -22,6 +22,8 @@ it("closes the embedded database to other users, new or not", async (t) => {
   assert.equal(await modeAfterOpening(), 0o700);
   fs.chmodSync(site.inData("database"), 0o755);
   assert.equal(await modeAfterOpening(), 0o700);
+  fs.chmodSync(site.inData("database"), 0o770);
+  assert.equal(await modeAfterOpening(), 0o770);
 });
 
 it("refuses to set an installation up on an empty key file", async (t) => {
@@ -35,13 +37,19 @@ it("refuses to set an installation up on an empty key file", async (t) => {
 it("keeps root from writing among another user's data", { skip: notRoot }, async (t) => {
   for (const postgresUrl of new Set(["", process.env.TEST_DATABASE_URL])) {
     const site = await newSite(t, postgresUrl);
+    fs.chownSync(site.inData(""), 65534, 65534);
+    await assert.rejects(site.run("business list"), /Run as that user/);
+    assert.deepEqual(fs.readdirSync(site.inData("")), []);
+    fs.chownSync(site.inData(""), 0, 0);
     await site.run("business list");
+
     fs.chownSync(site.inData("secret.key"), 65534, 65534);
     for (const args of [["doctor"], ["restore", "inbox.tgz"]]) {
       const { code, stdout, stderr } = await runCommand(args, site.settings);
       assert.equal(code, 1);
       assert.match(stdout + stderr, /Run as that user/);
     }
+    await assert.rejects(site.serve(), /Run as that user/);
     assert.ok(!fs.existsSync(site.inData("files")));
   }
 });

@@ -73,8 +73,8 @@ const advanceSequences = async (tx) => {
 };
 
 /**
- * Replaces our tables and jobs in one transaction. The tables are built aside as the `applied`
- * migrations made them, filled by `load(addPage, tx)`, brought up to date, and swapped in.
+ * Replaces our tables in one transaction. They are built aside as the `applied` migrations made
+ * them, filled by `load(addPage, tx)`, brought up to date, and swapped in.
  */
 export const writeSnapshot = (db, applied, { load, beforeCommit }) =>
   db.transaction().execute(async (tx) => {
@@ -94,7 +94,6 @@ export const writeSnapshot = (db, applied, { load, beforeCommit }) =>
       await sql`insert into ${sql.table(table)} overriding system value
         select * from json_populate_recordset(null::${sql.table(table)}, ${json})`.execute(tx);
     };
-    await sql`delete from pgboss.job`.execute(tx);
     await load(addPage, tx);
     for (const statement of tighten) await sql.raw(statement).execute(tx);
     await advanceSequences(tx);

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { fromKysely, PgBoss } from "pg-boss";
 
 /** pg-boss on the server's own pool, started when first needed. */
@@ -17,10 +18,12 @@ export const createJobs = ({ pool, embedded }, log) => {
   });
   boss.on("error", (err) => log.error({ err }, "job queue error"));
   const workerIds = new Map();
+  let queueNames;
 
   return {
     /** `queues` maps each name to its pg-boss options. */
     start: async (queues) => {
+      queueNames = Object.keys(queues);
       await boss.start();
       for (const [name, options] of Object.entries(queues)) {
         await boss.createQueue(name, options);
@@ -35,6 +38,7 @@ export const createJobs = ({ pool, embedded }, log) => {
         items.map((data) => ({ data, ...options })),
         { db: fromKysely(tx) },
       ),
+    clear: (tx) => sql`delete from pgboss.job where name = any(${queueNames})`.execute(tx),
     /** Call after the commit, to spare the jobs the polling interval. */
     wake: (name) => workerIds.has(name) && boss.notifyWorker(workerIds.get(name)),
     /** Gives a function that stops the workers, once the jobs in hand are done. */

@@ -1,5 +1,6 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import { refuseRootIn } from "./dataFolder.js";
 import { writeDurably } from "./durableFile.js";
 import { randomToken } from "./secrets.js";
 
@@ -18,6 +19,7 @@ export const readKeyFile = async (config) =>
 export const loadMasterKey = async (config) => {
   const known = config.secretKey?.trim() ?? (await readKeyFile(config));
   if (known !== undefined) return known;
+  await refuseRootIn(config.dataDir);
   // Linking fails if another process got there first, so all end up with one whole key.
   await writeDurably(keyFile(config), [randomToken()], { place: fs.link }).catch(unless("EEXIST"));
   return readKeyFile(config);
@@ -31,7 +33,7 @@ export const replaceMasterKey = async (config, key, change) => {
   if ((await readKeyFile(config)) === key) return change();
   const place = async (draft, file) => {
     await change();
-    await fs.rename(file, `${file}.${Date.now()}`).catch(unless("ENOENT"));
+    await fs.link(file, `${file}.${Date.now()}`).catch(unless("ENOENT"));
     await fs.rename(draft, file);
   };
   await writeDurably(keyFile(config), [key], { place });

@@ -22,10 +22,13 @@ export const register = (program) => {
     .command("backup")
     .description("write the database, the files and the key to one file")
     .argument("<file>")
-    .action(async (file, _, command) => {
-      const input = { file: path.resolve(file) };
+    .option("--allow-missing", "succeed even if stored files are lost")
+    .action(async (file, { allowMissing }, command) => {
+      const input = { file: path.resolve(file), allowMissing };
       const { missingFiles } = await perform(command, backUp, input, describeBackup);
-      if (missingFiles.length > 0) process.exitCode = 1;
+      if (missingFiles.length === 0 || allowMissing) return;
+      console.error("The backup lacks files. If they are lost for good, add --allow-missing.");
+      process.exitCode = 1;
     });
 
   program

@@ -21,20 +21,20 @@ const ofRecordedSize = async function* (content, { id, size }) {
 };
 
 const addFiles = async (app, add, listed) => {
-  const outcome = { files: 0, missingFiles: [] };
+  const absent = [];
   for (const file of listed) {
     const content = await app.files.read(file.id).catch((error) => {
       if (!isMissingFile(error)) throw error;
+      absent.push(file);
     });
-    if (content) {
-      await add(`files/${file.id}`, ofRecordedSize(content, file), file.size);
-      outcome.files++;
-    } else if (await findFile(app.db, file.businessId, file.id)) {
-      // With its row gone too, it was only deleted after the rows were read.
-      outcome.missingFiles.push(file.id);
-    }
+    if (content) await add(`files/${file.id}`, ofRecordedSize(content, file), file.size);
   }
-  return outcome;
+  const missingFiles = [];
+  // A file whose row has gone too was only deleted after the rows were read.
+  for (const { businessId, id } of absent) {
+    if (await findFile(app.db, businessId, id)) missingFiles.push(id);
+  }
+  return { files: listed.length - absent.length, missingFiles };
 };
 
 const addRows = async (db, add) => {
@@ -50,7 +50,7 @@ const addRows = async (db, add) => {
 };
 
 /** Writes the database, the key and every file to one archive. */
-export const backUp = async (app, { file }) => {
+export const backUp = async (app, { file, allowMissing }) => {
   const replacing = await checkTarget(app, file);
   await removeDrafts(path.dirname(file), Date.now() - HOUR, `${path.basename(file)}.`);
   let outcome;
@@ -64,9 +64,10 @@ export const backUp = async (app, { file }) => {
     };
     await add(MANIFEST, JSON.stringify(manifest));
     outcome = await addFiles(app, add, await addRows(app.db, add));
-    if (replacing && outcome.files === 0 && outcome.missingFiles.length > 0) {
+    if (replacing && !allowMissing && outcome.files === 0 && outcome.missingFiles.length > 0) {
       throw new Error(
-        `No stored file was found, so ${file} was not replaced. Check DATA_DIR and the S3 settings.`,
+        `No stored file was found, so ${file} was not replaced. Check DATA_DIR and the S3 settings, ` +
+          "or add --allow-missing.",
       );
     }
   });

@@ -40,6 +40,7 @@ const refuseToOverwrite = async ({ config, db }, secretKey) => {
 };
 
 const loadInto = (app, file) => async (addPage, tx) => {
+  await app.jobs.clear(tx);
   for await (const entry of readArchive(file)) {
     const [folder, name] = entry.header.name.split("/");
     if (folder === "files") await app.files.write(uuid.parse(name), entry);

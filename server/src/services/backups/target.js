@@ -23,7 +23,11 @@ export const checkTarget = async (app, file) => {
     );
   }
   if (!existing?.size) return false;
-  const earlier = await readManifest(file);
+  const earlier = await readManifest(file).catch(({ code }) => {
+    throw new Error(
+      `${file} cannot be read (${code}), so it was not replaced. Give it to the server's user, or give another name.`,
+    );
+  });
   if (!earlier) throw new Error(`${file} is not a Team Inbox backup, so it was not replaced.`);
   // A move to PostgreSQL leaves the old embedded database behind, under the same key.
   if (app.embedded && earlier.database === "postgres") {
