@@ -19,7 +19,8 @@ const lateBeyond = ({ lastMessage }, stored) =>
 export const useReading = (conversation, { query, stored, unsent, markedId, leaveExcerpt }) => {
   const { memberId } = useBusiness();
   const [pause, setPause] = useState(null);
-  const [atEnd, setAtEnd] = useState(false);
+  // Which end was reached, as a late second report of it must not count for the next one.
+  const [reachedEdge, setReachedEdge] = useState(null);
   const [seeking, setSeeking] = useState(Boolean(markedId));
   const [jumps, setJumps] = useState(0);
   const { hasPreviousPage: hasNewer, fetchPreviousPage, isFetching, isError } = query;
@@ -35,16 +36,16 @@ export const useReading = (conversation, { query, stored, unsent, markedId, leav
 
   const pauseAt = (edge, seenId) => setPause({ edge, seenId, lastSeq: conversation.lastSeq });
 
+  const atEnd = pause && pause.edge === reachedEdge;
   if (seeking && stored.length > 0) {
     const index = stored.findIndex(({ id }) => id === markedId);
     const edge = index >= 0 && edgeShowing(stored, index);
     if (edge) pauseAt(edge, edge.id);
     setSeeking(false);
-  } else if (pause && atEnd && !hasNewer && isBrief(ahead)) {
+  } else if (atEnd && !hasNewer && isBrief(ahead)) {
     setPause(null);
-  } else if (pause && atEnd && ahead.length > 0) {
+  } else if (atEnd && ahead.length > 0) {
     setPause({ ...pause, edge: nextEdge(ahead) });
-    setAtEnd(false);
   }
 
   const needsNewer = hasNewer && ahead.length < FETCH_WHEN_FEWER_AHEAD && !isFetching && !isError;
@@ -63,7 +64,7 @@ export const useReading = (conversation, { query, stored, unsent, markedId, leav
     jumps,
     /** The list reports whether its newest row is in view. */
     setAtEnd: (reached) => {
-      setAtEnd(reached);
+      setReachedEdge(reached ? pause?.edge : null);
       if (!reached && !pause && stored.length > 0) pauseAt(stored[0], lastSeenMessageId);
     },
     showLatest: () => {
