@@ -4,8 +4,8 @@ import path from "node:path";
 
 const DRAFT = /\.[\da-f-]{36}\.part$/;
 
-const unlessMissing = (error) => {
-  if (error.code !== "ENOENT") throw error;
+export const unless = (code) => (error) => {
+  if (error.code !== code) throw error;
 };
 
 const syncFolder = async (folder) => {
@@ -40,10 +40,10 @@ export const writeDurably = async (
 
 /** Clears the drafts that crashes left in `folder`, of the files whose names begin with `prefix`. */
 export const removeDrafts = async (folder, olderThan, prefix = "") => {
-  const names = (await fs.readdir(folder).catch(unlessMissing)) ?? [];
+  const names = (await fs.readdir(folder).catch(unless("ENOENT"))) ?? [];
   for (const name of names.filter((entry) => entry.startsWith(prefix) && DRAFT.test(entry))) {
     const draft = path.join(folder, name);
-    const found = await fs.stat(draft).catch(unlessMissing);
+    const found = await fs.stat(draft).catch(unless("ENOENT"));
     if (found?.mtimeMs < olderThan) await fs.rm(draft, { force: true });
   }
 };

@@ -1,16 +1,12 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { refuseRootIn } from "./dataFolder.js";
-import { writeDurably } from "./durableFile.js";
+import { unless, writeDurably } from "./durableFile.js";
 import { randomToken } from "./secrets.js";
 
 export const SHORTEST_KEY = 32;
 
 export const keyFile = ({ dataDir }) => path.join(dataDir, "secret.key");
-
-const unless = (code) => (error) => {
-  if (error.code !== code) throw error;
-};
 
 export const readKeyFile = async (config) =>
   (await fs.readFile(keyFile(config), "utf8").catch(unless("ENOENT")))?.trim();
